@@ -1,0 +1,67 @@
+// When each open dose should ring.
+import { snoozesInOrder } from '../doses/actions';
+import { doseOfPlan, isOpen, isRunning, type Dose } from '../doses/dose';
+import { zoneOf, type Records } from '../records/records';
+import type { Task } from '../records/task';
+import { MISSED_AFTER, plannedDosesFrom } from '../schedule/planned-doses';
+import { DAY, MINUTE } from '../time/calendar';
+import { dayAt } from '../time/zones';
+
+export const MOST_NAGS = 12;
+export const ALARM_HORIZON = 14 * DAY;
+
+export interface RingingDose {
+  dose: Dose;
+  task: Task;
+  dueAt: number;
+  /** The first alert, or the end of a snooze. Undefined once it has passed. */
+  alertAt?: number;
+  /** The nags still to come. */
+  nagsAt: number[];
+}
+
+function ringsOf(dose: Dose, task: Task, nextDoseAt: number, now: number): RingingDose {
+  const dueAt = Date.parse(dose.scheduledAt);
+  const interval = task.nagMinutes * MINUTE;
+  let alertAt = dueAt;
+  let nagsLeft = task.persistent && !dose.untracked ? MOST_NAGS : 0;
+  for (const snooze of snoozesInOrder(dose.actions)) {
+    nagsLeft -= Math.max(0, Math.floor((Date.parse(snooze.actedAt) - alertAt) / interval));
+    alertAt = Math.max(dueAt, Date.parse(snooze.snoozeUntil!));
+  }
+
+  // Whole minutes, so that nags of different doses can share a notification.
+  const nagAfter = (start: number, count: number): number => Math.ceil(start / MINUTE) * MINUTE + count * interval;
+  const nags: number[] = [];
+  for (let count = 1; count <= nagsLeft; count++) nags.push(nagAfter(alertAt, count));
+  // An undo reopens the dose, so it rings once more even if its nags have run out.
+  const undoneAt = Math.max(...dose.actions.map(({ undone }) => (undone ? Date.parse(undone.at) : 0)));
+  if (undoneAt >= (nags.at(-1) ?? alertAt)) nags.push(nagAfter(undoneAt, 1));
+
+  const endsAt = Math.min(nextDoseAt, dueAt + MISSED_AFTER);
+  const nagsAt = nags.filter((at) => at > now && at < endsAt);
+  return { dose, task, dueAt, alertAt: alertAt > now ? alertAt : undefined, nagsAt };
+}
+
+/** A task's open doses up to the horizon, and the first one beyond it. */
+function ringingDosesOf(records: Records, task: Task, now: number): RingingDose[] {
+  const ringing: RingingDose[] = [];
+  const plans = plannedDosesFrom(task, dayAt(now, zoneOf(records, task.householdId)) - 1);
+  for (let current = plans.next(); !current.done;) {
+    const plan = current.value;
+    const dose = doseOfPlan(records, task, plan, now);
+    current = plans.next();
+    if (!isOpen(dose) || plan.withdrawn || (plan.untracked && dose.status !== 'snoozed')) continue;
+    ringing.push(ringsOf(dose, task, current.done ? Infinity : current.value.at, now));
+    if (plan.at > now + ALARM_HORIZON) break;
+  }
+  return ringing;
+}
+
+/** Soonest first. */
+export function ringingDoses(records: Records, now: number): RingingDose[] {
+  return Object.values(records.tasks)
+    .filter((task) => isRunning(records, task, now))
+    .flatMap((task) => ringingDosesOf(records, task, now))
+    .sort((a, b) => a.dueAt - b.dueAt || (a.dose.id < b.dose.id ? -1 : 1));
+}

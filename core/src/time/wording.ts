@@ -1,0 +1,38 @@
+// Days, moments and lengths of time in words.
+import { DAY, HOUR, MINUTE, dateOfDay, dayOfDate } from './calendar';
+import { dayAt, formatDate, timeAt } from './zones';
+
+export const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'] as const;
+
+const NEAR_DAYS: Record<number, string> = { [-1]: 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+export const capitalise = (words: string): string => words.charAt(0).toUpperCase() + words.slice(1);
+
+export const plural = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+export function listInWords(items: readonly string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
+}
+
+/** "today", "Wed 6 Jan" or "Wed 6 Jan 2028". */
+export function describeDay(date: string, today: string): string {
+  const sameYear = date.slice(0, 4) === today.slice(0, 4);
+  return NEAR_DAYS[dayOfDate(date) - dayOfDate(today)] ?? formatDate(date, sameYear ? 'ddd D MMM' : 'ddd D MMM YYYY');
+}
+
+/** "at 08:00", "yesterday at 08:00" or "on Wed 6 Jan at 08:00", as seen from `now`. */
+export function describeMoment(instant: number | string, zone: string, now: number): string {
+  const moment = new Date(instant).getTime();
+  const [day, today] = [dayAt(moment, zone), dayAt(now, zone)];
+  const time = `at ${timeAt(moment, zone)}`;
+  if (day === today) return time;
+  return `${NEAR_DAYS[day - today] ?? `on ${describeDay(dateOfDay(day), dateOfDay(today))}`} ${time}`;
+}
+
+export function describeDuration(length: number): string {
+  if (length >= 2 * DAY) return plural(Math.floor(length / DAY), 'day');
+  if (length < MINUTE) return 'under a minute';
+  const hours = Math.floor(length / HOUR);
+  const minutes = Math.floor((length % HOUR) / MINUTE);
+  return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
+}

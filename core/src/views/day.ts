@@ -1,0 +1,130 @@
+// What the Today screen shows, for today or a day near it.
+import {
+  byScheduledTime,
+  doseOfPlan,
+  doseOfRecord,
+  findDose,
+  isOpen,
+  isRunning,
+  isSettled,
+  newAsNeededDose,
+  type Dose,
+} from '../doses/dose';
+import { cautionFor, indexGivings, lastGiven, type Caution, type Giving, type GivingIndex } from '../doses/givings';
+import { settlingAction } from '../doses/actions';
+import type { Pet } from '../records/pet';
+import { zoneOf, type Records } from '../records/records';
+import type { Task } from '../records/task';
+import { phasesOf } from '../schedule/phases';
+import { MISSED_AFTER, plannedDosesFrom, plannedDosesOn } from '../schedule/planned-doses';
+import { dateOfDay, toIso } from '../time/calendar';
+import { dayAt, instantOn } from '../time/zones';
+
+export interface DoseRow {
+  dose: Dose;
+  task: Task;
+  pet: Pet;
+  lastGiven?: Giving;
+  caution?: Caution;
+}
+
+export interface DayView {
+  /** Missed doses of rare tasks, until they are settled or due again. */
+  overdue: DoseRow[];
+  /** From before this day: still open past midnight, or settled today. */
+  carriedOver: DoseRow[];
+  scheduled: DoseRow[];
+  /** One row for each as-needed task, for a dose given now. */
+  asNeeded: DoseRow[];
+}
+
+/** Stands in for the id that an as-needed dose gets when it is recorded. */
+const UNRECORDED_SLOT = '00000000-0000-0000-0000-000000000000';
+
+export function doseRow(
+  records: Records,
+  dose: Dose,
+  now: number,
+  index: GivingIndex = indexGivings(records),
+): DoseRow {
+  const task = records.tasks[dose.taskId]!;
+  const row = { dose, task, pet: records.pets[task.petId]! };
+  if (dose.status === 'taken') return row;
+  return { ...row, lastGiven: lastGiven(index, task, dose), caution: cautionFor(records, index, task, dose, now) };
+}
+
+function overdueDoses(records: Records, task: Task, today: number, now: number): Dose[] {
+  const daysApart = Math.max(0, ...phasesOf(task).map((phase) => phase.daysApart));
+  const isRare = daysApart >= 7 || (task.repeat === 'weekly' && daysApart > 1);
+  if (!isRare) return [];
+  const due = [...plannedDosesFrom(task, today - Math.ceil(daysApart) - 7, today)].filter((plan) => plan.at <= now);
+  return due
+    .filter((plan) => plan.day === due.at(-1)?.day)
+    .map((plan) => doseOfPlan(records, task, plan, now))
+    .filter((dose) => dose.status === 'missed');
+}
+
+function offersAsNeeded({ repeat, startDate, endDate }: Task, today: number): boolean {
+  return repeat === 'as_needed' && startDate <= dateOfDay(today) && (!endDate || endDate >= dateOfDay(today));
+}
+
+/** Settled doses that the day's plans don't list: as-needed ones, and earlier ones settled today. */
+function addRecordedDoses(records: Records, dayOffset: number, now: number, doses: Map<string, Dose>): void {
+  const days = new Map(
+    Object.values(records.households).map(({ id, timeZone }) => {
+      const day = dayAt(now, timeZone) + dayOffset;
+      return [id, { date: dateOfDay(day), startsAt: toIso(instantOn(day, '00:00', timeZone)) }];
+    }),
+  );
+  for (const record of Object.values(records.doseEvents)) {
+    const day = days.get(record.householdId);
+    if (!day || record.date > day.date || doses.has(record.id)) continue;
+    const action = settlingAction(record.actions);
+    if (!action) continue;
+    if (record.date === day.date) doses.set(record.id, doseOfRecord(record, now));
+    else if (dayOffset === 0 && action.givenAt && action.givenAt >= day.startsAt) {
+      doses.set(record.id, findDose(records, record.id, now)!);
+    }
+  }
+}
+
+export function buildDay(records: Records, dayOffset: number, now: number): DayView {
+  const doses = new Map<string, Dose>();
+  const overdue: Dose[] = [];
+  const asNeeded: Dose[] = [];
+
+  for (const task of Object.values(records.tasks)) {
+    const today = dayAt(now, zoneOf(records, task.householdId));
+    const running = isRunning(records, task, now);
+    for (const plan of plannedDosesOn(task, today + dayOffset)) {
+      const dose = doseOfPlan(records, task, plan, now);
+      const isExpected = (running || dayOffset !== 0) && !plan.withdrawn && !(plan.untracked && dayOffset < 0);
+      if (isExpected || isSettled(dose)) doses.set(dose.id, dose);
+    }
+    if (!running || dayOffset !== 0) continue;
+
+    for (const plan of plannedDosesOn(task, today - 1)) {
+      const dose = now - plan.at < MISSED_AFTER && doseOfPlan(records, task, plan, now);
+      if (dose && isOpen(dose) && !dose.untracked) doses.set(dose.id, dose);
+    }
+    for (const dose of overdueDoses(records, task, today, now)) {
+      doses.delete(dose.id);
+      overdue.push(dose);
+    }
+    if (offersAsNeeded(task, today)) asNeeded.push(newAsNeededDose(task, UNRECORDED_SLOT, now));
+  }
+  addRecordedDoses(records, dayOffset, now, doses);
+
+  const index = indexGivings(records);
+  const rowsOf = (list: Dose[]): DoseRow[] =>
+    list
+      .sort((a, b) => byScheduledTime(a, b) || (a.title + a.id < b.title + b.id ? -1 : 1))
+      .map((dose) => doseRow(records, dose, now, index))
+      .filter(({ pet }) => !pet.archived);
+  const view: DayView = { overdue: rowsOf(overdue), carriedOver: [], scheduled: [], asNeeded: rowsOf(asNeeded) };
+  for (const row of rowsOf([...doses.values()])) {
+    const date = dateOfDay(dayAt(now, zoneOf(records, row.dose.householdId)) + dayOffset);
+    (row.dose.date < date ? view.carriedOver : view.scheduled).push(row);
+  }
+  return view;
+}
