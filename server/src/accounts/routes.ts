@@ -1,0 +1,32 @@
+import { field, parseInput } from '@pet-care/core';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import type { Services } from '../services';
+import type { IdentityProvider } from './identity';
+import { openSession, revokeAllSessions, revokeSession } from './sessions';
+
+const signInInput = z.object({
+  idToken: field.text(8192, 'Send the Google ID token.'),
+  nonce: field.text(200).optional(),
+});
+
+export function signInRoutes(app: FastifyInstance, services: Services, provider: IdentityProvider): void {
+  app.get('/auth/config', () => provider.describe());
+
+  app.post('/auth/google', async (request) => {
+    const { idToken, nonce } = parseInput(signInInput, request.body ?? {});
+    return openSession(services, await provider.verify(idToken, nonce));
+  });
+}
+
+export function sessionRoutes(app: FastifyInstance, services: Services): void {
+  app.delete('/auth/session', async (request) => {
+    await revokeSession(services, request);
+    return {};
+  });
+
+  app.delete('/auth/sessions', async (request) => {
+    await revokeAllSessions(services, request.user.id);
+    return {};
+  });
+}

@@ -1,0 +1,73 @@
+// Opaque bearer tokens. Only their hashes are stored.
+import { hash, randomBytes, randomUUID } from 'node:crypto';
+import { DAY, Refusal, toIso, type User } from '@pet-care/core';
+import type { FastifyRequest } from 'fastify';
+import type { Services } from '../services';
+import type { Identity } from './identity';
+
+/** Counted from the last day of use, so that a phone in daily use stays signed in. */
+const SESSION_LIFE = 90 * DAY;
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    user: Pick<User, 'id' | 'displayName'>;
+  }
+}
+
+const tokenHashOf = (request: FastifyRequest): string =>
+  hash('sha256', /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
+
+export async function openSession(
+  { db, cipher, now }: Services,
+  identity: Identity,
+): Promise<{ token: string; user: User }> {
+  const { issuer, subject, email, displayName } = identity;
+  const profile = { email: cipher.seal(email), displayName: cipher.seal(displayName) };
+  const { id, createdAt } = await db
+    .insertInto('users')
+    .values({ id: randomUUID(), issuer, subject, createdAt: toIso(now()), ...profile })
+    .onConflict((conflict) => conflict.columns(['issuer', 'subject']).doUpdateSet(profile))
+    .returning(['id', 'createdAt'])
+    .executeTakeFirstOrThrow();
+  const token = randomBytes(32).toString('base64url');
+  const expiresAt = toIso(now() + SESSION_LIFE);
+  await db
+    .insertInto('sessions')
+    .values({ tokenHash: hash('sha256', token), userId: id, expiresAt })
+    .execute();
+  return { token, user: { id, email, displayName, createdAt } };
+}
+
+export async function authenticate(
+  { db, cipher, now }: Services,
+  request: FastifyRequest,
+): Promise<FastifyRequest['user']> {
+  const tokenHash = tokenHashOf(request);
+  const session = await db
+    .selectFrom('sessions')
+    .innerJoin('users', 'users.id', 'sessions.userId')
+    .select(['users.id', 'displayName', 'expiresAt'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  if (!session || session.expiresAt <= toIso(now())) throw new Refusal(401, 'signed_out', 'Sign in to continue.');
+  if (session.expiresAt < toIso(now() + SESSION_LIFE - DAY)) {
+    await db
+      .updateTable('sessions')
+      .set({ expiresAt: toIso(now() + SESSION_LIFE) })
+      .where('tokenHash', '=', tokenHash)
+      .execute();
+  }
+  return { id: session.id, displayName: cipher.open(session.displayName) };
+}
+
+export async function revokeSession({ db }: Services, request: FastifyRequest): Promise<void> {
+  await db.deleteFrom('sessions').where('tokenHash', '=', tokenHashOf(request)).execute();
+}
+
+export async function revokeAllSessions({ db }: Services, userId: string): Promise<void> {
+  await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+}
+
+export async function forgetExpiredSessions({ db, now }: Services): Promise<void> {
+  await db.deleteFrom('sessions').where('expiresAt', '<=', toIso(now())).execute();
+}

@@ -1,0 +1,46 @@
+// A pet with its medications and tasks is the unit that most requests work on.
+import { authorise, notFound, withRecords, type Records } from '@pet-care/core';
+import type { FastifyRequest } from 'fastify';
+import { loadHousehold } from '../households/store';
+import { readMedications } from '../medications/store';
+import type { Store } from '../services';
+import { readTasks } from '../tasks/store';
+import type { Place } from '../writes/transaction';
+import { readPets } from './store';
+
+type PetTable = 'pets' | 'medications' | 'tasks';
+
+export async function locate({ db }: Store, table: PetTable, id: string): Promise<Required<Place>> {
+  const place = await db
+    .selectFrom(table)
+    .select(['householdId', table === 'pets' ? 'id as petId' : 'petId'])
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!place) throw notFound('record');
+  return place;
+}
+
+/** Adds the pet's records, if the pet is in the household that `records` holds. */
+export async function loadPetRecords(store: Store, records: Records, petId: string): Promise<Records> {
+  const pets = await readPets(store, (where) => where('id', '=', petId));
+  if (!pets.some((pet) => pet.householdId in records.households)) return records;
+  return withRecords(records, {
+    pets,
+    medications: await readMedications(store, (where) => where('petId', '=', petId)),
+    tasks: await readTasks(store, (where) => where('petId', '=', petId)),
+  });
+}
+
+export async function loadForReading(
+  store: Store,
+  request: FastifyRequest,
+  table: PetTable,
+  id: string,
+): Promise<Records> {
+  const { householdId, petId } = await locate(store, table, id);
+  const household = await loadHousehold(store, householdId);
+  authorise(household, householdId, request.user.id, 'care');
+  const records = await loadPetRecords(store, household, petId);
+  if (!records[table][id]) throw notFound('record');
+  return records;
+}

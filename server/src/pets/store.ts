@@ -1,0 +1,35 @@
+import type { Pet } from '@pet-care/core';
+import { upsert, type Filter } from '../database/queries';
+import type { Store } from '../services';
+import type { Write } from '../writes/transaction';
+
+export async function readPets({ db, cipher }: Store, filter: Filter<'pets'>): Promise<Pet[]> {
+  const rows = await db.selectFrom('pets').selectAll().where(filter).execute();
+  return rows.map(({ change: _change, ...row }) => ({
+    ...row,
+    name: cipher.open(row.name),
+    breed: cipher.open(row.breed),
+    microchipId: cipher.open(row.microchipId),
+    allergies: JSON.parse(cipher.open(row.allergies)) as string[],
+    notes: cipher.open(row.notes),
+    archived: row.archived === 1,
+  }));
+}
+
+export function savePet({ db, cipher, change }: Write, pet: Pet): Promise<void> {
+  return upsert(db, 'pets', {
+    ...pet,
+    change,
+    name: cipher.seal(pet.name),
+    breed: cipher.seal(pet.breed),
+    microchipId: cipher.seal(pet.microchipId),
+    allergies: cipher.seal(JSON.stringify(pet.allergies)),
+    notes: cipher.seal(pet.notes),
+    archived: Number(pet.archived),
+  });
+}
+
+export async function removePet({ db, householdId, change }: Write, id: string): Promise<void> {
+  await db.deleteFrom('pets').where('id', '=', id).execute();
+  await db.insertInto('deletedPets').values({ id, householdId, change }).execute();
+}

@@ -1,0 +1,17 @@
+import type { Kysely } from 'kysely';
+import type { Cipher } from './database/cipher';
+import type { Tables } from './database/tables';
+import type { Wakeups } from './database/wakeups';
+
+/** The database, or one transaction on it, with the cipher for its free text. */
+export interface Store {
+  db: Kysely<Tables>;
+  cipher: Cipher;
+}
+
+export interface Services extends Store {
+  wakeups: Wakeups;
+  /** Changes when the database is replaced, which voids every cursor. */
+  epoch: string;
+  now(): number;
+}
