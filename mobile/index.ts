@@ -1,0 +1,32 @@
+// Builds the one engine and registers the background handlers. A lock-screen action may start the app here with no screen.
+import { alarms, onAlarmEvent } from '@/lib/alarms';
+import { newId, timeZone } from '@/lib/device';
+import { createHttp } from '@/lib/http';
+import { claimSavedData, followLifecycle } from '@/lib/lifecycle';
+import { onReconnect } from '@/lib/network';
+import { createBackendPush } from '@/lib/push';
+import { serverAddress } from '@/lib/server-address';
+import '@/lib/sign-in';
+import { storage } from '@/lib/storage';
+import { vault } from '@/lib/vault';
+import { installEngine } from '@/state/current-engine';
+import { createEngine } from '@/state/engine';
+
+const engine = createEngine({
+  storage,
+  vault,
+  http: createHttp(serverAddress),
+  alarms,
+  push: createBackendPush(alarms),
+  claimSavedData,
+  now: () => Date.now(),
+  timeZone,
+  newId,
+});
+installEngine(engine);
+onAlarmEvent(engine.onAlarmEvent);
+followLifecycle(engine);
+onReconnect(serverAddress, () => void engine.sync());
+
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would run before the lines above
+require('expo-router/entry');

@@ -1,0 +1,6 @@
+import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+
+export function lightTap(): void {
+  // Not every device can vibrate.
+  impactAsync(ImpactFeedbackStyle.Light).catch(() => undefined);
+}

@@ -1,0 +1,2 @@
+/** The backend serves the web app. */
+export const serverAddress: string = location.origin;

@@ -1,0 +1,36 @@
+// Google sign-in in a browser. The whole page goes to the issuer and back, so no pop-up can be blocked.
+import { AuthRequest, ResponseType } from 'expo-auth-session';
+import type * as Phone from './sign-in';
+
+const PENDING_KEY = 'sign-in';
+
+// Read before the router tidies the address, and removed so that the token stays out of the history.
+let answer = new URLSearchParams(location.hash.slice(1));
+if (answer.has('state')) history.replaceState(null, '', location.pathname);
+
+export const startSignIn: typeof Phone.startSignIn = async (issuer, accountHint) => {
+  const nonce = crypto.randomUUID();
+  const request = new AuthRequest({
+    clientId: issuer.webClientId,
+    redirectUri: `${location.origin}/sign-in`,
+    responseType: ResponseType.IdToken,
+    scopes: ['openid', 'email', 'profile'],
+    usePKCE: false,
+    state: nonce,
+    extraParams: { nonce, ...(accountHint ? { login_hint: accountHint } : { prompt: 'select_account' }) },
+  });
+  sessionStorage.setItem(PENDING_KEY, nonce);
+  location.assign(await request.makeAuthUrlAsync(issuer));
+  return undefined;
+};
+
+export const returningSignIn: typeof Phone.returningSignIn = () => {
+  const [given, nonce] = [answer, sessionStorage.getItem(PENDING_KEY)];
+  if (!given.has('state')) return undefined;
+  answer = new URLSearchParams();
+  sessionStorage.removeItem(PENDING_KEY);
+  if (given.get('state') !== nonce) throw new Error("That sign-in wasn't started in this tab. Try again.");
+  const idToken = given.get('id_token');
+  if (!idToken) throw new Error(`Sign-in failed: ${given.get('error') ?? 'no ID token came back'}.`);
+  return { idToken, nonce: nonce! };
+};

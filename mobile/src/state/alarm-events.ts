@@ -1,0 +1,58 @@
+// What happens when an alarm is delivered, opened or answered. No screen need be mounted.
+import {
+  LOCK_SCREEN_SNOOZE_MINUTES,
+  describeOutcome,
+  doseHeading,
+  findDose,
+  isSettled,
+  type Dose,
+} from '@pet-care/core';
+import type { Device } from './device';
+import type { DoseActions } from './dose-actions';
+import type { AlarmEvent, Message } from './ports';
+
+interface Parts {
+  doses: DoseActions;
+  matchAlarms(): Promise<void>;
+  sync(): Promise<boolean>;
+}
+
+export async function handleAlarmEvent(
+  device: Device,
+  { doses, matchAlarms, sync }: Parts,
+  event: AlarmEvent,
+): Promise<void> {
+  const { ports, store } = device;
+  const current = (id: string): Dose | undefined => findDose(store.getState().records, id, ports.now());
+
+  async function act(kind: 'taken' | 'snooze', id: string): Promise<void> {
+    const dose = current(id);
+    if (!dose) throw new Error('Open the app and record it there.');
+    // The alert showed the dose as open, whatever this phone has learned since.
+    if (kind === 'taken') await doses.take({ ...dose, actions: [] });
+    else await doses.snooze(dose, LOCK_SCREEN_SNOOZE_MINUTES);
+  }
+
+  function checkAnswer(id: string, isUpToDate: boolean): Message {
+    const { records } = store.getState();
+    const dose = current(id);
+    const outcome = dose && isSettled(dose) && describeOutcome(records, dose, ports.now());
+    const unsettled = isUpToDate ? 'Nobody has recorded it' : "Couldn't find out. Check with the others";
+    return {
+      id: `answer:${id}`,
+      title: outcome || (dose ? unsettled : 'No longer scheduled'),
+      body: dose ? doseHeading(records, dose) : 'The schedule has changed. Open the app to see it.',
+    };
+  }
+
+  // The system may freeze the app at any point, so: save first, silence second, the network last.
+  if (event.kind === 'taken' || event.kind === 'snooze') {
+    const [id = ''] = event.doseIds;
+    await act(event.kind, id).catch((error: Error) =>
+      ports.alarms.show({ id: `answer:${id}`, title: 'Not recorded', body: error.message }),
+    );
+  }
+  await matchAlarms();
+  const isUpToDate = await sync();
+  if (event.kind === 'check') for (const id of event.doseIds) await ports.alarms.show(checkAnswer(id, isUpToDate));
+}

@@ -1,0 +1,97 @@
+// One device's state, and what the engine's parts share.
+import { emptyRecords, type Command, type Records, type User } from '@pet-care/core';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { AlarmAccess, Message, Ports } from './ports';
+import { oneAtATime } from './turns';
+
+export interface QueuedWrite {
+  id: string;
+  order: number;
+  idempotencyKey: string;
+  householdId: string;
+  madeAt: number;
+  label: string;
+  command: Command;
+  /** The server has it, and the local copy doesn't yet. Not saved: after a restart it is sent again, harmlessly. */
+  accepted?: boolean;
+  /** Why the server turned it down for good. */
+  refusal?: string;
+}
+
+/** What is saved for one user. */
+export interface UserData {
+  /** The records as the server last sent them. */
+  synced: Records;
+  cursor: string | undefined;
+  syncedAt: number | null;
+  queue: QueuedWrite[];
+  refused: QueuedWrite[];
+  announcedNotices: string[];
+  dismissedNotices: string[];
+}
+
+export interface DeviceState extends UserData {
+  /** `elsewhere`: another browser tab has taken over. */
+  phase: 'loading' | 'ready' | 'unreadable' | 'elsewhere';
+  user: User | null;
+  /** The session ended. The user's data, queue and alarms stay until they sign in again. */
+  needsSignIn: boolean;
+  /** What the screens show: the synced records with the queue laid over them. */
+  records: Records;
+  /** When the screens last read the clock. */
+  now: number;
+  connection: 'checking' | 'live' | 'offline';
+  isOpen: boolean;
+  alarmAccess: AlarmAccess;
+  hasAlarmTrouble: boolean;
+  hasStorageTrouble: boolean;
+  /** The server's latest word on something that this user did, such as "Already given". */
+  answer: Message | null;
+}
+
+export interface Device {
+  ports: Ports;
+  store: StoreApi<DeviceState>;
+  /** Changes to saved data take turns. */
+  inTurn<Result>(change: () => Promise<Result>): Promise<Result>;
+}
+
+export const emptyUserData = (): UserData => ({
+  synced: emptyRecords(),
+  cursor: undefined,
+  syncedAt: null,
+  queue: [],
+  refused: [],
+  announcedNotices: [],
+  dismissedNotices: [],
+});
+
+export function createDevice(ports: Ports): Device {
+  const store = createStore<DeviceState>(() => ({
+    ...emptyUserData(),
+    phase: 'loading',
+    user: null,
+    needsSignIn: false,
+    records: emptyRecords(),
+    now: ports.now(),
+    connection: 'checking',
+    isOpen: false,
+    alarmAccess: 'granted',
+    hasAlarmTrouble: false,
+    hasStorageTrouble: false,
+    answer: null,
+  }));
+  return { ports, store, inTurn: oneAtATime() };
+}
+
+/** The user whose data this device may touch now. An answer that arrives for anyone else is dropped. */
+export function activeUser({ store }: Device): User | null {
+  const { phase, user } = store.getState();
+  return phase === 'ready' ? user : null;
+}
+
+/** Tells the user something: on screen while the app is open, and otherwise as a notification. */
+export async function tell({ store, ports }: Device, message: Message): Promise<void> {
+  if (store.getState().isOpen) store.setState({ answer: message });
+  else await ports.alarms.show(message).catch(() => store.setState({ hasAlarmTrouble: true }));
+}

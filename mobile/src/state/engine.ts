@@ -1,0 +1,159 @@
+// One device's engine. It is plain TypeScript behind ports, so it runs with no screen and several run in one test.
+import { MISSED_AFTER, settlingAction, toIso, type Command } from '@pet-care/core';
+import type { StoreApi } from 'zustand/vanilla';
+import { createAccount } from './account';
+import { handleAlarmEvent } from './alarm-events';
+import { createAlarmKeeper } from './alarm-keeper';
+import { createBackend } from './backend';
+import { activeUser, createDevice, type DeviceState } from './device';
+import { createDoseActions, type DoseActions } from './dose-actions';
+import { createOnlineCalls, type OnlineCalls } from './online-calls';
+import type { AlarmEvent, Ports } from './ports';
+import { createQueue } from './queue';
+import { saveNotices } from './saved-data';
+import { createSync } from './sync';
+
+/** Long enough for the screen to draw a change before the alarms are planned again. */
+const MATCH_DELAY = 50;
+/** Each sync lays the whole queue over the records again, so a long backlog is sent before listening. */
+const LONG_QUEUE = 20;
+
+export interface Engine {
+  store: StoreApi<DeviceState>;
+  doses: DoseActions;
+  online: OnlineCalls;
+  newId(): string;
+  timeZone(): string;
+  /** Saves a write, shows it and starts sending it. An edit is stamped with the time. */
+  submit(command: Command): Promise<void>;
+  /** Sends the queue, fetches changes and matches the alarms. Resolves to whether the device is up to date. */
+  sync(): Promise<boolean>;
+  /** The app came to the front. */
+  open(): Promise<void>;
+  /** The app left the front. */
+  close(): Promise<void>;
+  onAlarmEvent(event: AlarmEvent): Promise<void>;
+  signIn(idToken: string, nonce?: string): Promise<void>;
+  signOut(): Promise<void>;
+  readClock(): void;
+  requestAlarmAccess(): Promise<void>;
+  dismissNotice(id: string): Promise<void>;
+  discardRefused(id: string): Promise<void>;
+}
+
+export function createEngine(ports: Ports): Engine {
+  const device = createDevice(ports);
+  const { store } = device;
+  const backend = createBackend(device);
+  const queue = createQueue(device, backend);
+  const changes = createSync(device, backend);
+  const keeper = createAlarmKeeper(device);
+  const account = createAccount(device, backend, () => store.setState({ phase: 'elsewhere' }));
+  let hasOpened = false;
+
+  async function sync(): Promise<boolean> {
+    await account.load();
+    await queue.flush();
+    const isUpToDate = await changes.pull();
+    if (!store.getState().isOpen) keeper.restamp();
+    await keeper.match();
+    return isUpToDate;
+  }
+
+  const sendQueue = (): Promise<unknown> => queue.flush().then(changes.pull);
+
+  const submitAndSend: typeof queue.submit = async (build) => {
+    await queue.submit(build);
+    void sendQueue();
+  };
+
+  ports.push.onRemoteEvent(async (event) => {
+    const stillOpenSince = toIso(ports.now() - MISSED_AFTER);
+    await changes.receive(event);
+    const { records, queue: waiting } = store.getState();
+    const settled = event.page.doseEvents.filter(
+      ({ id, scheduledAt }) => scheduledAt > stillOpenSince && settlingAction(records.doseEvents[id]?.actions ?? []),
+    );
+    keeper.noteSettled(settled.map(({ id }) => id));
+    if (waiting.length > 0) void sendQueue();
+  });
+
+  const isListening = (state: DeviceState): boolean =>
+    state.isOpen && state.phase === 'ready' && !!state.user && !state.needsSignIn;
+  let matchTimer: ReturnType<typeof setTimeout> | undefined;
+  store.subscribe((state, before) => {
+    if (isListening(before) && !isListening(state)) ports.push.unregister();
+    if (!isListening(before) && isListening(state)) {
+      ports.push.register(async (waitSeconds, signal) => {
+        if (store.getState().queue.length > LONG_QUEUE) await queue.flush();
+        return changes.feed(waitSeconds, signal);
+      });
+    }
+    if (state.records !== before.records && state.isOpen) {
+      clearTimeout(matchTimer);
+      matchTimer = setTimeout(() => void keeper.match(), MATCH_DELAY);
+    }
+  });
+
+  return {
+    store,
+    doses: createDoseActions(device, submitAndSend),
+    online: createOnlineCalls(backend, queue.flush, sync),
+    newId: ports.newId,
+    timeZone: ports.timeZone,
+    // A command whose input has no `editedAt` drops it.
+    submit: (command) =>
+      submitAndSend(() => ({ ...command, body: { ...command.body, editedAt: toIso(ports.now()) } }) as Command),
+    sync,
+
+    async open() {
+      if (!hasOpened) keeper.rearmAll();
+      hasOpened = true;
+      store.setState({ isOpen: true, connection: 'checking', now: ports.now() });
+      await account.load();
+      await Promise.all([keeper.match(), sync()]);
+    },
+
+    async close() {
+      clearTimeout(matchTimer);
+      store.setState({ isOpen: false });
+      keeper.restamp();
+      await keeper.match();
+    },
+
+    async onAlarmEvent(event) {
+      await account.load();
+      await handleAlarmEvent(
+        device,
+        { doses: createDoseActions(device, queue.submit), matchAlarms: keeper.match, sync },
+        event,
+      );
+    },
+
+    async signIn(idToken, nonce) {
+      await account.load();
+      await account.signIn(idToken, nonce);
+      await sync();
+    },
+
+    async signOut() {
+      await account.signOut();
+      await keeper.match();
+    },
+
+    readClock: () => store.setState({ now: ports.now() }),
+
+    async requestAlarmAccess() {
+      await ports.alarms.requestAccess();
+      await keeper.match();
+    },
+
+    dismissNotice: (id) =>
+      device.inTurn(async () => {
+        store.setState({ dismissedNotices: [...store.getState().dismissedNotices, id] });
+        await saveNotices(ports.storage, activeUser(device)!.id, store.getState());
+      }),
+
+    discardRefused: queue.discardRefused,
+  };
+}
