@@ -6,6 +6,7 @@ import { claimSavedData, followLifecycle } from '@/lib/lifecycle';
 import { onReconnect } from '@/lib/network';
 import { createBackendPush } from '@/lib/push';
 import { serverAddress } from '@/lib/server-address';
+// Loaded for its effect: on the web it takes a returning sign-in from the address before the router sees it.
 import '@/lib/sign-in';
 import { storage } from '@/lib/storage';
 import { vault } from '@/lib/vault';

@@ -89,7 +89,7 @@ export function createEngine(ports: Ports): Engine {
         return changes.feed(waitSeconds, signal);
       });
     }
-    if (state.records !== before.records && state.isOpen) {
+    if (state.isOpen && (state.records !== before.records || state.syncedAt !== before.syncedAt)) {
       clearTimeout(matchTimer);
       matchTimer = setTimeout(() => void keeper.match(), MATCH_DELAY);
     }

@@ -1,0 +1,11 @@
+import type { ReactNode } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useView } from '@/components/shell/use-device';
+import { TaskHistory } from '@/components/tasks/task-history';
+import { MissingScreen } from '@/components/ui/empty-state';
+
+export default function TaskRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const task = useView().records.tasks[id];
+  return task ? <TaskHistory task={task} /> : <MissingScreen subject="task" />;
+}

@@ -1,0 +1,57 @@
+import type { Pet } from '@pet-care/core';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useMay, useView } from '@/components/shell/use-device';
+import { Button } from '@/components/ui/button';
+import { ListCard, ListRow, Section } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Badge } from '@/components/ui/icon';
+import { Caption } from '@/components/ui/text';
+import { TaskStarters } from './task-starters';
+import { summariseTask } from './task-summary';
+import { TASK_TYPE_LOOKS } from './task-types';
+
+export function ScheduleList({ pet }: { pet: Pet }): ReactNode {
+  const view = useView();
+  const isOwner = useMay(pet.householdId, 'manage');
+  const tasks = Object.values(view.records.tasks)
+    .filter(({ petId }) => petId === pet.id)
+    .sort((a, b) => a.title.localeCompare(b.title))
+    .map((task) => ({ task, ...summariseTask(view, task) }));
+  const current = tasks.filter(({ state }) => state !== 'ended');
+  const ended = tasks.filter(({ state }) => state === 'ended');
+
+  const list = (rows: typeof tasks): ReactNode => (
+    <ListCard>
+      {rows.map(({ task, rule, status, tone }) => (
+        <ListRow
+          key={task.id}
+          title={task.title}
+          detail={rule}
+          leading={<Badge name={TASK_TYPE_LOOKS[task.type].icon} tone={tone} />}
+          onPress={() => router.push(`/task/${task.id}`)}
+        >
+          <Caption colour={tone}>{status}</Caption>
+        </ListRow>
+      ))}
+    </ListCard>
+  );
+
+  return (
+    <>
+      {current.length > 0 ? (
+        list(current)
+      ) : (
+        <EmptyState
+          icon="clock"
+          title="No care tasks"
+          message={isOwner ? 'Start from one of these, or add your own.' : "The household's owner adds them."}
+        >
+          {isOwner && <TaskStarters pet={pet} />}
+        </EmptyState>
+      )}
+      {isOwner && <Button label="Add care task" icon="plus" onPress={() => router.push(`/task/new?petId=${pet.id}`)} />}
+      {ended.length > 0 && <Section title="Ended">{list(ended)}</Section>}
+    </>
+  );
+}

@@ -1,0 +1,141 @@
+// The task form's text values, and how they become the core's input. Errors land on the field of the same name.
+import {
+  dayOfDate,
+  field,
+  medicationFields,
+  monthDayOf,
+  newTaskInput,
+  weekdayOf,
+  type Repeat,
+  type Task,
+  type TaskType,
+} from '@pet-care/core';
+import { z } from 'zod';
+import type { Starter } from './task-starters';
+
+/** The stock choice that makes a new medicine with the task. */
+export const NEW_MEDICINE = 'new';
+
+export interface StepValues {
+  days: string;
+  times: string[];
+  dosesPerIntake: string;
+  everyNDays: string;
+}
+
+export interface TaskValues {
+  task: {
+    id: string;
+    petId: string;
+    type: TaskType;
+    title: string;
+    instructions: string;
+    repeat: Repeat;
+    times: string[];
+    weekdays: number[];
+    monthDay: string;
+    everyNMonths: string;
+    everyNDays: string;
+    steps: StepValues[];
+    startDate: string;
+    endDate: string;
+    medicationId: string;
+    dosesPerIntake: string;
+    persistent: boolean;
+    nagMinutes: string;
+    maxPerDay: string;
+  };
+  intervalUnit: 'days' | 'weeks';
+  minGapHours: string;
+  stock: { id: string; unit: string; stockDoses: string };
+}
+
+export function initialValues(
+  task: Partial<Task> & Starter & Pick<Task, 'id' | 'petId' | 'startDate'>,
+  medicationId: string,
+): TaskValues {
+  const startDay = dayOfDate(task.startDate);
+  const isInWeeks = !!task.everyNDays && task.everyNDays % 7 === 0;
+  const times = task.times.length > 0 ? task.times : ['08:00'];
+  return {
+    task: {
+      id: task.id,
+      petId: task.petId,
+      type: task.type,
+      title: task.title,
+      instructions: task.instructions ?? '',
+      repeat: task.weekdays ? 'weekly' : (task.repeat ?? 'daily'),
+      times,
+      weekdays: task.weekdays ?? [weekdayOf(startDay)],
+      monthDay: String(task.monthDay ?? monthDayOf(startDay)),
+      everyNMonths: String(task.everyNMonths ?? 1),
+      everyNDays: task.everyNDays ? String(task.everyNDays / (isInWeeks ? 7 : 1)) : '',
+      steps: task.steps?.map((step) => ({
+        times: step.times,
+        days: String(step.days),
+        dosesPerIntake: String(step.dosesPerIntake),
+        everyNDays: String(step.everyNDays),
+      })) ?? [{ days: '', times, dosesPerIntake: '', everyNDays: '1' }],
+      startDate: task.startDate,
+      endDate: task.endDate ?? '',
+      medicationId: task.medicationId ?? '',
+      dosesPerIntake: String(task.dosesPerIntake ?? 1),
+      persistent: task.persistent ?? true,
+      nagMinutes: String(task.nagMinutes ?? 10),
+      maxPerDay: String(task.maxPerDay ?? ''),
+    },
+    intervalUnit: isInWeeks ? 'weeks' : 'days',
+    minGapHours: task.minGapMinutes ? String(Math.round((task.minGapMinutes / 60) * 100) / 100) : '',
+    stock: { id: medicationId, unit: 'dose', stockDoses: '' },
+  };
+}
+
+/** Leaves out the fields that the form is hiding, so that they can't fail unseen. */
+function visibleFields({ task, intervalUnit, minGapHours, stock }: TaskValues): object {
+  const { repeat, everyNDays } = task;
+  const when = <Value>(isShown: boolean, value: Value): Value | null => (isShown ? value : null);
+  const isNewMedicine = task.medicationId === NEW_MEDICINE;
+  const isInWeeks = intervalUnit === 'weeks' && /^\s*\d+\s*$/.test(everyNDays);
+  const isNagging = task.persistent && repeat !== 'as_needed';
+  return {
+    task: {
+      ...task,
+      times: repeat === 'taper' || repeat === 'as_needed' ? [] : task.times,
+      weekdays: when(repeat === 'weekly', task.weekdays),
+      monthDay: when(repeat === 'monthly', task.monthDay),
+      everyNMonths: when(repeat === 'monthly', task.everyNMonths),
+      everyNDays: when(repeat === 'custom', isInWeeks ? Number(everyNDays) * 7 : everyNDays),
+      steps: when(repeat === 'taper', task.steps),
+      maxPerDay: when(repeat === 'as_needed', task.maxPerDay),
+      dosesPerIntake: repeat === 'taper' ? 1 : task.dosesPerIntake,
+      nagMinutes: isNagging ? task.nagMinutes : undefined,
+      medicationId: isNewMedicine ? stock.id : task.medicationId,
+    },
+    minGapHours,
+    stock: when(isNewMedicine, stock),
+  };
+}
+
+export const taskFormSchema = z
+  .custom<TaskValues>()
+  .transform(visibleFields)
+  .pipe(
+    z.object({
+      task: newTaskInput,
+      minGapHours: field.orNone(field.positiveAmountUpTo(8760)),
+      stock: z
+        .object({ id: field.id, unit: medicationFields.unit, stockDoses: medicationFields.stockDoses })
+        .nullable(),
+    }) as z.ZodType<Parsed, object>,
+  )
+  .transform(({ task, minGapHours, stock }) => ({
+    task: { ...task, minGapMinutes: minGapHours && Math.max(1, Math.round(minGapHours * 60)) },
+    medication: stock && { ...stock, petId: task.petId, name: task.title },
+  }));
+export type TaskEntry = z.output<typeof taskFormSchema>;
+
+interface Parsed {
+  task: z.output<typeof newTaskInput>;
+  minGapHours: number | null;
+  stock: { id: string; unit: string; stockDoses: number } | null;
+}

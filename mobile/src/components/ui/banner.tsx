@@ -1,0 +1,43 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { corner, space, type Tone } from '@/theme';
+import { Icon, type IconName } from './icon';
+import { Column, Row } from './layout';
+import { usePalette } from './palette';
+import { Caption, Text } from './text';
+
+interface Props {
+  tone: Tone;
+  icon: IconName;
+  title?: string;
+  message?: string;
+  /** One small button beside the words. Children go below them. */
+  trailing?: ReactNode;
+  children?: ReactNode;
+}
+
+export function Banner({ tone, icon, title, message, trailing, children }: Props): ReactNode {
+  const backgroundColor = usePalette()[`${tone}Wash`];
+  const isUrgent = tone === 'attention' || tone === 'danger';
+  return (
+    <View role={isUrgent ? 'alert' : undefined} style={[styles.banner, { backgroundColor }]}>
+      <Row gap="md">
+        <Icon name={icon} colour={tone} />
+        <Column gap="none" grow>
+          {title && (
+            <Text look="strong" colour={tone}>
+              {title}
+            </Text>
+          )}
+          <Caption colour="ink">{message}</Caption>
+        </Column>
+        {trailing}
+      </Row>
+      {children && <Row wrap>{children}</Row>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { gap: space.md, paddingVertical: space.md, paddingHorizontal: space.lg, borderRadius: corner.field },
+});

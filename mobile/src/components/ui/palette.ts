@@ -1,0 +1,6 @@
+import { useColorScheme } from 'react-native';
+import { PALETTES, type Palette } from '@/theme';
+
+export function usePalette(): Palette {
+  return PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+}
