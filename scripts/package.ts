@@ -26,7 +26,7 @@ function filesUnder(place: string): string[] {
 async function buildWebApp(): Promise<void> {
   const hash = createHash('sha256');
   for (const file of WEB_SOURCES.flatMap((source) => filesUnder(path.join(ROOT, source)))) {
-    if (!file.includes('.test.')) hash.update(path.relative(ROOT, file)).update(readFileSync(file));
+    if (!/\btest\b/.test(path.relative(ROOT, file))) hash.update(path.relative(ROOT, file)).update(readFileSync(file));
   }
   const stamp = hash.digest('hex');
   if (existsSync(WEB) && existsSync(WEB_STAMP) && readFileSync(WEB_STAMP, 'utf8') === stamp) return;

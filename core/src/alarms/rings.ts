@@ -1,6 +1,6 @@
 // When each open dose should ring.
 import { snoozesInOrder } from '../doses/actions';
-import { doseOfPlan, isOpen, isRunning, type Dose } from '../doses/dose';
+import { doseOfPlan, isOpen, type Dose } from '../doses/dose';
 import { zoneOf, type Records } from '../records/records';
 import type { Task } from '../records/task';
 import { MISSED_AFTER, plannedDosesFrom } from '../schedule/planned-doses';
@@ -61,7 +61,7 @@ function ringingDosesOf(records: Records, task: Task, now: number): RingingDose[
 /** Soonest first. */
 export function ringingDoses(records: Records, now: number): RingingDose[] {
   return Object.values(records.tasks)
-    .filter((task) => isRunning(records, task, now))
+    .filter((task) => records.pets[task.petId]?.archived === false)
     .flatMap((task) => ringingDosesOf(records, task, now))
     .sort((a, b) => a.dueAt - b.dueAt || (a.dose.id < b.dose.id ? -1 : 1));
 }

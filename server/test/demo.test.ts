@@ -1,0 +1,42 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { startServer } from '../src/server';
+import { readSettings } from '../src/settings';
+
+test('the demo runs only when it is allowed and nothing points at real use, with its data apart', () => {
+  expect(readSettings({ DATA_DIR: 'data' }, true)).toMatchObject({
+    signIn: 'demo',
+    host: '127.0.0.1',
+    dataDir: path.join('data', 'demo'),
+  });
+  expect(readSettings({ GOOGLE_CLIENT_IDS: ' web, ios ' }, true).signIn).toEqual({
+    issuer: 'https://accounts.google.com',
+    clientIds: ['web', 'ios'],
+  });
+  expect(() => readSettings({}, false)).toThrow('Set GOOGLE_CLIENT_IDS');
+});
+
+test.each([
+  [{ DATABASE_URL: 'postgres://db/pets' }, 'Set GOOGLE_CLIENT_IDS'],
+  [{ OIDC_ISSUER: 'https://example.com' }, 'Set GOOGLE_CLIENT_IDS'],
+  [{ GOOGLE_CLIENT_IDS: 'web', OIDC_ISSUER: 'http://example.com' }, 'OIDC_ISSUER must use HTTPS'],
+  [{ HOST: '0.0.0.0' }, 'loopback only'],
+  [{ PORT: 'eighty' }, 'PORT must be a number'],
+  [{ ENCRYPTION_KEY: 'short' }, 'ENCRYPTION_KEY must be at least 32'],
+])('the settings %j stop the server', (environment, message) => {
+  expect(() => readSettings(environment, true)).toThrow(message);
+});
+
+test('the demo refuses forwarded requests and other hosts', async () => {
+  const dataDir = mkdtempSync(path.join(tmpdir(), 'pet-care-'));
+  const demo = await startServer(readSettings({ DATA_DIR: dataDir, PORT: '0' }, true));
+  onTestFinished(() => demo.close().then(() => rmSync(dataDir, { recursive: true })));
+  const statusWith = async (headers) => (await demo.app.inject({ url: '/health', headers })).statusCode;
+  expect([
+    await statusWith({}),
+    await statusWith({ host: 'example.com' }),
+    await statusWith({ 'x-forwarded-proto': 'https' }),
+  ]).toEqual([200, 403, 403]);
+});
