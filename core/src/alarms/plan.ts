@@ -68,9 +68,10 @@ function linesForOne(
   ];
 }
 
-function linesForSeveral({ records }: AlarmRequest, index: GivingIndex, { doses, at }: Slot): string[] {
+function linesForSeveral({ records, now }: AlarmRequest, index: GivingIndex, { doses, at }: Slot): string[] {
   const names = doses.slice(0, MOST_NAMED_DOSES).map(({ dose, task }) => {
-    const caution = cautionFor(records, index, task, dose, at);
+    // This alert has no Taken and opens Today, which warns too, so only the next day's are worked out.
+    const caution = at - now < DAY && cautionFor(records, index, task, dose, at);
     return (
       doseHeading(records, dose) +
       (caution ? ` (${describeLastGiven(records, caution.givings[0], at).replace('Last', 'too soon: last')})` : '')

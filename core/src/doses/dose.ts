@@ -10,6 +10,8 @@ import { dateAt, dayAt } from '../time/zones';
 import { decidingAction, settlingAction } from './actions';
 
 const LATE_AFTER = HOUR;
+/** A task's UUID, a date, and a UUID in place of the shorter slot id. */
+const AS_NEEDED_ID_LENGTH = 36 + 1 + 10 + 1 + 36;
 
 export type DoseStatus = 'pending' | 'snoozed' | 'taken' | 'skipped' | 'missed';
 
@@ -116,7 +118,7 @@ export function newAsNeededDose(task: Task, slotId: string, givenAt: number): Do
   );
 }
 
-export const isAsNeededDose = (dose: Pick<DoseRecord, 'id'>): boolean => dose.id.split('_')[2]?.length === 36;
+export const isAsNeededDose = (dose: Pick<DoseRecord, 'id'>): boolean => dose.id.length === AS_NEEDED_ID_LENGTH;
 
 export const isOpen = (dose: Dose): boolean => dose.status === 'pending' || dose.status === 'snoozed';
 

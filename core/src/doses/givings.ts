@@ -31,32 +31,51 @@ export function givingsOf(dose: DoseRecord): Giving[] {
   return givings;
 }
 
-/** Givings by task id and by medication id. */
-export type GivingIndex = Map<string, Giving[]>;
+export interface GivingIndex {
+  /** Newest first. */
+  byTask: Map<string, Giving[]>;
+  tasksOfMedication: Map<string, Set<string>>;
+}
 
-export function indexGivings(records: Records): GivingIndex {
-  const index: GivingIndex = new Map();
-  const add = (key: string, giving: Giving): unknown => index.get(key)?.push(giving) ?? index.set(key, [giving]);
-  for (const dose of Object.values(records.doseEvents)) {
-    for (const giving of givingsOf(dose)) {
-      add(dose.taskId, giving);
-      if (dose.medicationId) add(dose.medicationId, giving);
-    }
+export function indexGivings({ doseEvents }: Records): GivingIndex {
+  const index: GivingIndex = { byTask: new Map(), tasksOfMedication: new Map() };
+  for (const id in doseEvents) {
+    const dose = doseEvents[id]!;
+    const { taskId, medicationId } = dose;
+    let givings = index.byTask.get(taskId);
+    if (!givings) index.byTask.set(taskId, (givings = []));
+    for (const giving of givingsOf(dose)) givings.push(giving);
+    if (!medicationId) continue;
+    const tasks = index.tasksOfMedication.get(medicationId);
+    if (tasks) tasks.add(taskId);
+    else index.tasksOfMedication.set(medicationId, new Set([taskId]));
   }
+  for (const givings of index.byTask.values()) givings.sort(newestFirst);
   return index;
 }
 
-function otherGivings(index: GivingIndex, task: Task, dose: DoseRecord): Giving[] {
+const newestFirst = (a: Giving, b: Giving): number => (a.givenAt < b.givenAt ? 1 : -1);
+
+/** For each task of the dose's medicine, its other givings after `since`, and the last one before that. */
+function otherGivings(index: GivingIndex, task: Task, dose: DoseRecord, since: string): Giving[][] {
   if (!isMedicine(task)) return [];
-  const ofTask = (index.get(task.id) ?? []).filter((giving) => giving.dose.id !== dose.id);
-  const ofMedication = (dose.medicationId && index.get(dose.medicationId)) || [];
-  return ofTask.concat(ofMedication.filter((giving) => giving.dose.taskId !== task.id));
+  const taskIds = new Set(index.tasksOfMedication.get(dose.medicationId ?? '')).add(task.id);
+  return [...taskIds].map((taskId) => {
+    const found: Giving[] = [];
+    for (const giving of index.byTask.get(taskId) ?? []) {
+      const isOfMedicine = taskId === task.id || giving.dose.medicationId === dose.medicationId;
+      if (!isOfMedicine || giving.dose.id === dose.id) continue;
+      found.push(giving);
+      if (giving.givenAt <= since) break;
+    }
+    return found;
+  });
 }
 
+const END_OF_TIME = '9999';
+
 export function lastGiven(index: GivingIndex, task: Task, dose: DoseRecord): Giving | undefined {
-  let last: Giving | undefined;
-  for (const giving of otherGivings(index, task, dose)) if (!last || giving.givenAt > last.givenAt) last = giving;
-  return last;
+  return otherGivings(index, task, dose, END_OF_TIME).flat().sort(newestFirst)[0];
 }
 
 function minimumGap(records: Records, task: Task, dose: DoseRecord, other: DoseRecord): number {
@@ -69,19 +88,6 @@ function minimumGap(records: Records, task: Task, dose: DoseRecord, other: DoseR
   return isAsNeededDose(dose) ? AS_NEEDED_FALLBACK_GAP : interval / 2;
 }
 
-/** Each task's nearest giving on either side, so that one task's giving can't hide another's. */
-function neighbours(givings: Giving[], at: string): Giving[] {
-  const before = new Map<string, Giving>();
-  const after = new Map<string, Giving>();
-  for (const giving of givings) {
-    const isBefore = giving.givenAt <= at;
-    const side = isBefore ? before : after;
-    const nearest = side.get(giving.dose.taskId);
-    if (!nearest || giving.givenAt > nearest.givenAt === isBefore) side.set(giving.dose.taskId, giving);
-  }
-  return [...before.values(), ...after.values()];
-}
-
 /** Why giving this dose at `at` deserves a second look. It never blocks. */
 export function cautionFor(
   records: Records,
@@ -90,8 +96,6 @@ export function cautionFor(
   dose: DoseRecord,
   at: number,
 ): Caution | undefined {
-  const givings = otherGivings(index, task, dose);
-  if (givings.length === 0) return undefined;
   const distance = (giving: Giving): number => Math.abs(at - Date.parse(giving.givenAt));
   const caution = (reason: Caution['reason'], causes: Giving[]): Caution | undefined => {
     const [nearest, ...others] = causes.sort((a, b) => distance(a) - distance(b));
@@ -99,11 +103,15 @@ export function cautionFor(
   };
 
   if (task.maxPerDay) {
-    const inLastDay = givings.filter((giving) => Date.parse(giving.givenAt) <= at && distance(giving) < DAY);
+    const inLastDay = otherGivings(index, task, dose, toIso(at - DAY))
+      .flat()
+      .filter((giving) => Date.parse(giving.givenAt) <= at && distance(giving) < DAY);
     if (inLastDay.length >= task.maxPerDay) return caution('daily_maximum', inLastDay);
   }
-  const tooNear = neighbours(givings, toIso(at)).filter(
-    (giving) => distance(giving) < minimumGap(records, task, dose, giving.dose),
-  );
+  // Each task's nearest giving on either side, so that one task's giving can't hide another's.
+  const moment = toIso(at);
+  const tooNear = otherGivings(index, task, dose, moment)
+    .flatMap((givings) => givings.slice(givings.at(-1) && givings.at(-1)!.givenAt <= moment ? -2 : -1))
+    .filter((giving) => distance(giving) < minimumGap(records, task, dose, giving.dose));
   return caution('too_soon', tooNear);
 }

@@ -18,7 +18,12 @@ export interface PlannedDose {
   withdrawn: boolean;
 }
 
-const effectiveAt = (revision: Revision): number => Date.parse(revision.effectiveAt);
+const parsedInstants = new WeakMap<Revision, number>();
+
+function effectiveAt(revision: Revision): number {
+  if (!parsedInstants.has(revision)) parsedInstants.set(revision, Date.parse(revision.effectiveAt));
+  return parsedInstants.get(revision)!;
+}
 
 /** The last revision that was in force before the day began anywhere on Earth. It hides all earlier ones. */
 function baseRevisionIndex({ revisions }: Task, day: number): number {

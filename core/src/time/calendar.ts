@@ -4,11 +4,24 @@ export const MINUTE = 60_000;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
-export const toIso = (instant: number): string => new Date(instant).toISOString();
-
 export const dayOfDate = (date: string): number => Date.parse(date) / DAY;
 
-export const dateOfDay = (day: number): string => toIso(day * DAY).slice(0, 10);
+// Date's own formatting is slow, and a plan formats the same few days thousands of times.
+const datesByDay = new Map<number, string>();
+
+export function dateOfDay(day: number): string {
+  const date = datesByDay.get(day) ?? new Date(day * DAY).toISOString().slice(0, 10);
+  datesByDay.set(day, date);
+  return date;
+}
+
+const digits = (value: number, length: number): string => String(Math.floor(value)).padStart(length, '0');
+
+export function toIso(instant: number): string {
+  const day = Math.floor(instant / DAY);
+  const rest = instant - day * DAY;
+  return `${dateOfDay(day)}T${timeOfMinutes(rest / MINUTE)}:${digits((rest / 1000) % 60, 2)}.${digits(rest % 1000, 3)}Z`;
+}
 
 export const addDays = (date: string, days: number): string => dateOfDay(dayOfDate(date) + days);
 
@@ -31,7 +44,5 @@ export function dayInMonth(month: number, monthDay: number): number {
 
 export const minutesOfTime = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
 
-export function timeOfMinutes(minutes: number): string {
-  const twoDigits = (value: number): string => String(value).padStart(2, '0');
-  return `${twoDigits(Math.floor(minutes / 60) % 24)}:${twoDigits(minutes % 60)}`;
-}
+export const timeOfMinutes = (minutes: number): string =>
+  `${digits((minutes / 60) % 24, 2)}:${digits(minutes % 60, 2)}`;

@@ -54,5 +54,9 @@ export async function handleAlarmEvent(
   }
   await matchAlarms();
   const isUpToDate = await sync();
+  if (event.kind === 'taken' && store.getState().needsSignIn) {
+    const body = "It is saved on this phone, but the others can't see it until you do.";
+    await ports.alarms.show({ id: 'sign-in', title: 'Sign in again to share this dose', body });
+  }
   if (event.kind === 'check') for (const id of event.doseIds) await ports.alarms.show(checkAnswer(id, isUpToDate));
 }

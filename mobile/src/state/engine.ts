@@ -1,5 +1,5 @@
 // One device's engine. It is plain TypeScript behind ports, so it runs with no screen and several run in one test.
-import { MISSED_AFTER, settlingAction, toIso, type Command } from '@pet-care/core';
+import { MINUTE, MISSED_AFTER, settlingAction, toIso, type Command } from '@pet-care/core';
 import type { StoreApi } from 'zustand/vanilla';
 import { createAccount } from './account';
 import { handleAlarmEvent } from './alarm-events';
@@ -15,6 +15,8 @@ import { createSync } from './sync';
 
 /** Long enough for the screen to draw a change before the alarms are planned again. */
 const MATCH_DELAY = 50;
+/** While nothing changes, the plan still moves on with the clock. */
+const IDLE_MATCH_INTERVAL = 5 * MINUTE;
 /** Each sync lays the whole queue over the records again, so a long backlog is sent before listening. */
 const LONG_QUEUE = 20;
 
@@ -67,6 +69,13 @@ export function createEngine(ports: Ports): Engine {
     void sendQueue();
   };
 
+  /** A command whose input has no `editedAt` drops it. */
+  function stamped(command: Command): Command {
+    // On a slow clock, a refill would seem to come before a count that this device has already seen, and be ignored.
+    const countedAt = Date.parse(store.getState().synced.medications[command.id]?.countedAt ?? '') || 0;
+    return { ...command, body: { ...command.body, editedAt: toIso(Math.max(ports.now(), countedAt)) } } as Command;
+  }
+
   ports.push.onRemoteEvent(async (event) => {
     const stillOpenSince = toIso(ports.now() - MISSED_AFTER);
     await changes.receive(event);
@@ -89,7 +98,8 @@ export function createEngine(ports: Ports): Engine {
         return changes.feed(waitSeconds, signal);
       });
     }
-    if (state.isOpen && (state.records !== before.records || state.syncedAt !== before.syncedAt)) {
+    const period = ({ syncedAt }: DeviceState): number => Math.floor((syncedAt ?? 0) / IDLE_MATCH_INTERVAL);
+    if (state.isOpen && (state.records !== before.records || period(state) !== period(before))) {
       clearTimeout(matchTimer);
       matchTimer = setTimeout(() => void keeper.match(), MATCH_DELAY);
     }
@@ -101,9 +111,7 @@ export function createEngine(ports: Ports): Engine {
     online: createOnlineCalls(backend, queue.flush, sync),
     newId: ports.newId,
     timeZone: ports.timeZone,
-    // A command whose input has no `editedAt` drops it.
-    submit: (command) =>
-      submitAndSend(() => ({ ...command, body: { ...command.body, editedAt: toIso(ports.now()) } }) as Command),
+    submit: (command) => submitAndSend(() => stamped(command)),
     sync,
 
     async open() {

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { expect, test, vi } from 'vitest';
 import { createHttp } from '../../lib/http';
 import { openDevice } from './test-device';
-import { useTwoPeople } from './two-people';
+import { twoPeopleForEachTest } from './two-people';
 
-const twoPeople = useTwoPeople();
+const twoPeople = twoPeopleForEachTest();
 
 test('an offline Taken survives a kill, arrives once, and keeps the time of the tap', async () => {
   const { a, dose, goTo, reconnect, onServer, stock } = await twoPeople();
@@ -87,9 +87,9 @@ test("a login page that answers 200 doesn't count as the server", async () => {
 test('the queue outlives an ended session, and goes out only under its own author', async () => {
   const { a, ann, ben, dose, onServer } = await twoPeople();
   await ann.delete('/auth/sessions');
-  await a.engine.doses.take(dose);
-  await a.sync();
+  await a.engine.onAlarmEvent({ kind: 'taken', doseIds: [dose.id] });
   expect([a.state().needsSignIn, a.alarms.size > 0]).toEqual([true, true]);
+  expect(a.messages).toMatchObject([{ title: 'Sign in again to share this dose' }]);
   await a.signIn(ben);
   expect(a.dose(dose.id).status).toBe('pending');
   await a.signIn(ann);

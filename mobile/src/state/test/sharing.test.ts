@@ -1,8 +1,8 @@
 import { describeOutcome } from '@pet-care/core';
 import { describe, expect, test, vi } from 'vitest';
-import { useTwoPeople } from './two-people';
+import { twoPeopleForEachTest } from './two-people';
 
-const twoPeople = useTwoPeople();
+const twoPeople = twoPeopleForEachTest();
 const titles = (device) => device.notices().map(({ title }) => title);
 
 test('the held request brings a confirmation to the other device, stops its nags, and refuses its Taken', async () => {
@@ -228,6 +228,17 @@ describe('stock', () => {
     await b.engine.doses.take(dose);
     await reconnect(b, a);
     expect([a.stock(), b.stock()]).toEqual([9, 9]);
+  });
+
+  test('a refill from a slow clock counts if its device had seen the count', async () => {
+    const { a, b, medication, goTo, reconnect } = await twoPeople();
+    goTo('09:00');
+    await count(a, medication, 5);
+    await reconnect(a, b);
+    b.clockError = -600_000;
+    await b.engine.submit({ name: 'refillMedication', id: medication.id, body: { doses: 30 } });
+    await reconnect(b, a);
+    expect(a.stock()).toBe(35);
   });
 
   test('each device notifies once a crossing, across restarts, and a refill re-arms it', async () => {

@@ -3,7 +3,7 @@ import { setUpHousehold, startTestServer } from '../../../../server/test/harness
 import { openDevice } from './test-device';
 
 /** Each call gives a new household with a device for Ann and one for Ben, at midnight on 4 January 2027. */
-export function useTwoPeople() {
+export function twoPeopleForEachTest() {
   let server;
   const devices = [];
   beforeAll(async () => void (server = await startTestServer()));
