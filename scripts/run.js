@@ -12,6 +12,7 @@ if (changedAt('node_modules/.package-lock.json') < changedAt('package-lock.json'
   await step('Installing packages. The first time takes a few minutes.', [...npm, 'ci', '--include=dev']);
 }
 
-await import('tsx');
+(await import('tsx/esm/api')).register();
+(await import('tsx/cjs/api')).register();
 const [script = ''] = process.argv.splice(2, 1);
 await import(pathToFileURL(path.join(ROOT, script)).href);
