@@ -3,6 +3,7 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
@@ -49,10 +50,20 @@ const Backdrop = (props: BottomSheetBackdropProps): ReactNode => (
   />
 );
 
+/** The library sizes this to reach below the screen, so no gap opens while the sheet is dragged or resized. */
+function Background({ style, pointerEvents }: BottomSheetBackgroundProps): ReactNode {
+  const { card } = usePalette();
+  return (
+    <View style={[style, { pointerEvents }]}>
+      <View style={[column, styles.fill, styles.sheet, { backgroundColor: card }]} />
+    </View>
+  );
+}
+
 /** Also hosts the toast, which must show above an open sheet. */
 export function SheetHost(): ReactNode {
   const { sheet, count } = useSheet();
-  const { card, line } = usePalette();
+  const { line } = usePalette();
   const insets = useSafeAreaInsets();
   useEffect(() => closeSheet, []);
   if (!sheet) return <ToastHost />;
@@ -67,6 +78,8 @@ export function SheetHost(): ReactNode {
       aria-label={sheet.title}
     >
       <GestureHandlerRootView style={styles.fill}>
+        {/* Takes the first focus. Given to the sheet while it is still off screen, a browser scrolls it out of place. */}
+        <View tabIndex={-1} />
         <BottomSheet
           key={count}
           accessible={false}
@@ -77,14 +90,11 @@ export function SheetHost(): ReactNode {
           animationConfigs={{ duration: pace.gentle }}
           keyboardBlurBehavior="restore"
           backdropComponent={Backdrop}
-          backgroundComponent={null}
+          backgroundComponent={Background}
           handleComponent={null}
           onClose={closeSheet}
         >
-          <BottomSheetScrollView
-            keyboardShouldPersistTaps="handled"
-            style={[column, styles.sheet, { backgroundColor: card }]}
-          >
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled" style={[column, styles.sheet]}>
             <View style={[styles.content, { paddingBottom: insets.bottom + space.xl }]}>
               <View style={[styles.handle, { backgroundColor: line }]} />
               <Row>
