@@ -5,12 +5,14 @@ import {
   may,
   upcomingDoses,
   zoneOf,
+  type Dose,
   type Household,
   type Pet,
 } from '@pet-care/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useView, type View } from '@/components/shell/use-device';
+import { describeWait, waitingDoses } from '@/components/tasks/waiting-doses';
 import { Button } from '@/components/ui/button';
 import { ListCard, ListRow, Section } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
@@ -36,18 +38,25 @@ export function NoPets(): ReactNode {
   );
 }
 
-function nextCare({ records, now }: View, pet: Pet): string | undefined {
+function NextCare({ pet, waiting }: { pet: Pet; waiting: Dose[] }): ReactNode {
+  const view = useView();
+  const { records, now } = view;
+  const due = waiting.find(({ taskId }) => records.tasks[taskId]?.petId === pet.id);
+  if (due) return <Caption colour="attention">{`${due.title}: ${describeWait(view, due)}`}</Caption>;
   const [next] = Object.values(records.tasks)
     .filter((task) => task.petId === pet.id && isRunning(records, task, now))
     .flatMap((task) => upcomingDoses(records, task, now).next().value ?? [])
     .sort(byScheduledTime);
-  return next && `Next: ${next.title} ${describeMoment(next.scheduledAt, zoneOf(records, pet.householdId), now)}`;
+  if (!next) return null;
+  const when = describeMoment(next.scheduledAt, zoneOf(records, pet.householdId), now);
+  return <Caption colour="sky">{`Next: ${next.title} ${when}`}</Caption>;
 }
 
 export function PetList(): ReactNode {
   const view = useView();
   const { records } = view;
   const pets = petsInOrder(records);
+  const waiting = waitingDoses(view);
   const owned = ownedHouseholds(view).map(({ id }) => id);
   const removed = Object.values(records.pets).filter((pet) => pet.archived && owned.includes(pet.householdId));
   const hasSeveralHouseholds = Object.keys(records.households).length > 1;
@@ -70,7 +79,7 @@ export function PetList(): ReactNode {
             onPress={() => router.push(`/pet/${pet.id}`)}
           >
             <Caption>{hasSeveralHouseholds && records.households[pet.householdId]?.name}</Caption>
-            <Caption colour="sky">{nextCare(view, pet)}</Caption>
+            <NextCare pet={pet} waiting={waiting} />
           </ListRow>
         </ListCard>
       ))}

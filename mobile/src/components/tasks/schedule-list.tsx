@@ -10,14 +10,16 @@ import { Caption } from '@/components/ui/text';
 import { TaskStarters } from './task-starters';
 import { summariseTask } from './task-summary';
 import { TASK_TYPE_LOOKS } from './task-types';
+import { waitingDoses } from './waiting-doses';
 
 export function ScheduleList({ pet }: { pet: Pet }): ReactNode {
   const view = useView();
   const isOwner = useMay(pet.householdId, 'manage');
+  const waiting = waitingDoses(view);
   const tasks = Object.values(view.records.tasks)
     .filter(({ petId }) => petId === pet.id)
     .sort((a, b) => a.title.localeCompare(b.title))
-    .map((task) => ({ task, ...summariseTask(view, task) }));
+    .map((task) => ({ task, ...summariseTask(view, task, waiting) }));
   const current = tasks.filter(({ state }) => state !== 'ended');
   const ended = tasks.filter(({ state }) => state === 'ended');
 

@@ -1,5 +1,4 @@
 import { capitalise, dateAt, describeDay, doseAmountInWords, timeAt, zoneOf, type Task } from '@pet-care/core';
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { openDoseSheet } from '@/components/doses/dose-sheet';
 import { DoseMark, DoseStatus } from '@/components/doses/dose-status';
@@ -10,13 +9,15 @@ import { Card, ListCard, ListRow } from '@/components/ui/card';
 import { Skeleton } from '@/components/ui/empty-state';
 import { Badge } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
-import { Screen, useContentPadding } from '@/components/ui/screen';
+import { LongList } from '@/components/ui/long-list';
+import { Screen } from '@/components/ui/screen';
 import { Caption, Text } from '@/components/ui/text';
 import { space } from '@/theme';
 import { TaskControls } from './task-controls';
 import { summariseTask } from './task-summary';
 import { TASK_TYPE_LOOKS } from './task-types';
 import { useHistory, type History } from './use-history';
+import { waitingDoses } from './waiting-doses';
 
 function Earlier({ history: { earlier, loadEarlier } }: { history: History }): ReactNode {
   if (earlier === 'loading') return <Skeleton heights={[64]} />;
@@ -34,9 +35,8 @@ export function TaskHistory({ task }: { task: Task }): ReactNode {
   const { records, now } = view;
   const history = useHistory(task);
   const isOwner = useMay(task.householdId, 'manage');
-  const padding = useContentPadding();
   const zone = zoneOf(records, task.householdId);
-  const { rule, state, status, tone } = summariseTask(view, task);
+  const { rule, state, status, tone } = summariseTask(view, task, waitingDoses(view));
 
   const header = (
     <Column gap="lg">
@@ -87,12 +87,10 @@ export function TaskHistory({ task }: { task: Task }): ReactNode {
 
   return (
     <Screen title={`${records.pets[task.petId]?.name}: ${task.title}`} isList>
-      <FlashList
+      <LongList
         data={history.days}
         renderItem={renderDay}
         keyExtractor={({ date }) => date}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={padding}
         ListHeaderComponent={header}
         ListFooterComponent={<Earlier history={history} />}
         ListFooterComponentStyle={{ paddingTop: space.lg }}

@@ -1,5 +1,6 @@
 // A task's rule and its next dose, in words.
 import {
+  capitalise,
   dateAt,
   dayOfDate,
   describeDay,
@@ -8,10 +9,12 @@ import {
   isPausedOn,
   upcomingDoses,
   zoneOf,
+  type Dose,
   type Task,
 } from '@pet-care/core';
 import type { View } from '@/components/shell/use-device';
 import type { Tone } from '@/theme';
+import { describeWait } from './waiting-doses';
 
 export interface TaskSummary {
   rule: string;
@@ -20,7 +23,11 @@ export interface TaskSummary {
   tone: Tone;
 }
 
-export function summariseTask({ records, now }: Pick<View, 'records' | 'now'>, task: Task): TaskSummary {
+export function summariseTask(
+  { records, now }: Pick<View, 'records' | 'now'>,
+  task: Task,
+  waiting: Dose[] = [],
+): TaskSummary {
   const zone = zoneOf(records, task.householdId);
   const today = dateAt(now, zone);
   const rule = describeSchedule(task, today, records.medications[task.medicationId ?? '']?.unit);
@@ -29,6 +36,9 @@ export function summariseTask({ records, now }: Pick<View, 'records' | 'now'>, t
     const status = task.resumeDate ? `Paused until ${describeDay(task.resumeDate, today)}` : 'Paused';
     return { rule, state: 'paused', status, tone: 'attention' };
   }
+  const due = waiting.find(({ taskId }) => taskId === task.id);
+  if (due)
+    return { rule, state: 'running', status: capitalise(describeWait({ records, now }, due)), tone: 'attention' };
   const [next] = upcomingDoses(records, task, now);
   if (next)
     return { rule, state: 'running', status: `Next due ${describeMoment(next.scheduledAt, zone, now)}`, tone: 'sky' };

@@ -1,5 +1,4 @@
 import { addDays, buildDay, dateAt, may, timeAt, type Pet } from '@pet-care/core';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { NoPets } from '@/components/pets/pet-list';
@@ -11,7 +10,7 @@ import { CardSlice } from '@/components/ui/card';
 import { Choice } from '@/components/ui/chips';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Column } from '@/components/ui/layout';
-import { useContentPadding } from '@/components/ui/screen';
+import { LongList } from '@/components/ui/long-list';
 import { Caption, Text } from '@/components/ui/text';
 import { alarmHelp } from '@/lib/lifecycle';
 import { engine } from '@/state/current-engine';
@@ -47,7 +46,6 @@ export function TodayList(): ReactNode {
   const [dayOffset, setDayOffset] = useState(0);
   const [chosenPetId, choosePet] = useState<string>();
   const [showsSkipped, setShowsSkipped] = useState(false);
-  const padding = useContentPadding();
 
   const pets = petsInOrder(records);
   const chosenPet = pets.find(({ id }) => id === chosenPetId);
@@ -112,14 +110,12 @@ export function TodayList(): ReactNode {
   );
 
   return (
-    <FlashList
+    <LongList
       data={items}
       renderItem={renderItem}
       keyExtractor={({ key }) => key}
       getItemType={({ kind }) => kind}
       drawDistance={DRAWN_AHEAD}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={padding}
       ListHeaderComponent={header}
       ListFooterComponent={
         <Caption style={{ paddingTop: space.lg, textAlign: 'center' }}>{hasTasks && alarmHelp.limit}</Caption>
