@@ -17,6 +17,15 @@ interface Props<Values extends FieldValues, Output> {
   children: ReactNode;
 }
 
+/** Repeated beside Save, because the field that it belongs to may be scrolled out of sight. */
+function firstCause(errors: object): string | undefined {
+  if ('message' in errors && typeof errors.message === 'string') return errors.message;
+  return Object.values(errors)
+    .filter((inner) => inner && typeof inner === 'object')
+    .map(firstCause)
+    .find(Boolean);
+}
+
 export function FormScreen<Values extends FieldValues, Output>({
   title,
   form,
@@ -49,9 +58,10 @@ export function FormScreen<Values extends FieldValues, Output>({
     }
   });
 
+  const cause = firstCause(errors);
   const footer = (
     <>
-      <ErrorText>{Object.keys(errors).length > 0 ? 'Not saved. Check the fields marked in red.' : failure}</ErrorText>
+      <ErrorText>{cause ? `Not saved. ${cause}` : failure}</ErrorText>
       <Button label="Save" onPress={submit} />
     </>
   );
