@@ -34,20 +34,21 @@ export function RingingAlert(): ReactNode {
     <View style={styles.place}>
       <View style={[column, styles.margin]}>
         <Card role="alertdialog" aria-label="Reminder" style={lift.floating}>
-          <Row gap="md">
-            <Badge name="bellRing" tone="attention" />
+          <Row>
+            <Badge name="bellRing" tone="attention" size={32} />
             <Column gap="none" grow>
               <Text look="strong">{only ? headings : `${rows.length} care tasks are due`}</Text>
               <Caption numberOfLines={3}>{only ? (only.task.instructions ?? 'Due now') : headings}</Caption>
-              <Caption colour="attention">{only?.caution && describeCaution(records, only.caution, now, now)}</Caption>
             </Column>
             <IconButton icon="x" label="Dismiss reminder" colour="muted" onPress={dismiss} />
           </Row>
+          <Caption colour="attention">{only?.caution && describeCaution(records, only.caution, now, now)}</Caption>
           {only ? (
             <Row>
               <Button
                 label={wordsFor(only.task).button}
                 icon="check"
+                look={only.caution ? 'soft' : 'main'}
                 compact
                 grow
                 onPress={() => confirmDose(only.dose)}

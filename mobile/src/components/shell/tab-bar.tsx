@@ -1,3 +1,4 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -15,13 +16,15 @@ const TABS: Record<string, { label: string; icon: IconName }> = {
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
-  const { card, line, skyWash, sky } = usePalette();
+  const { page, card, line, skyWash, sky } = usePalette();
   const add = (): void => {
     lightTap();
     openAddSheet();
   };
   return (
-    <View style={[styles.place, { bottom: insets.bottom + space.md }]}>
+    <View style={[styles.place, { paddingBottom: insets.bottom + space.md }]}>
+      {/* Rows fade out behind the bar, so that no half line shows around it. */}
+      <LinearGradient colors={[`${page}00`, page]} locations={[0, 0.25]} style={styles.fade} />
       <View style={[column, styles.margin]}>
         <View style={[styles.bar, { backgroundColor: card, borderColor: line }]}>
           <View role="tablist" style={styles.tabs}>
@@ -64,7 +67,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  place: { position: 'absolute', bottom: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  fade: { position: 'absolute', top: -space.sm, bottom: 0, left: 0, right: 0, pointerEvents: 'none' },
   margin: { paddingHorizontal: space.lg },
   bar: {
     height: size.tabBar,

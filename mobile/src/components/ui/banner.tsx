@@ -21,9 +21,9 @@ export function Banner({ tone, icon, title, message, trailing, children }: Props
   const isUrgent = tone === 'attention' || tone === 'danger';
   return (
     <View role={isUrgent ? 'alert' : undefined} style={[styles.banner, { backgroundColor }]}>
-      <Row gap="md">
+      <Row gap="md" wrap={!!trailing} style={styles.line}>
         <Icon name={icon} colour={tone} />
-        <Column gap="none" grow>
+        <Column gap="none" grow style={styles.words}>
           {title && (
             <Text look="strong" colour={tone}>
               {title}
@@ -40,4 +40,7 @@ export function Banner({ tone, icon, title, message, trailing, children }: Props
 
 const styles = StyleSheet.create({
   banner: { gap: space.md, paddingVertical: space.md, paddingHorizontal: space.lg, borderRadius: corner.field },
+  line: { justifyContent: 'flex-end' },
+  // With any less, the button moves below, so that long medicine names aren't broken.
+  words: { minWidth: 165 },
 });

@@ -94,9 +94,9 @@ export function Section({ title, children }: { title: string; children: ReactNod
 const styles = StyleSheet.create({
   card: { padding: space.lg, gap: space.md, borderRadius: corner.card, borderWidth: 1, ...lift.resting },
   list: { padding: 0, gap: 0, overflow: 'hidden' },
-  slice: { borderWidth: 1, borderTopWidth: 0 },
-  top: { borderTopWidth: 1, borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
-  bottom: { borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card },
+  slice: { borderWidth: 1, borderBottomWidth: 0 },
+  top: { borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
+  bottom: { borderBottomWidth: 1, borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card },
   row: {
     minHeight: size.target + space.lg,
     flexDirection: 'row',

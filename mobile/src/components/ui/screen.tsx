@@ -40,7 +40,7 @@ export function Screen({ title, action, footer, isList, children }: Props): Reac
         {title !== undefined && (
           <Row gap="xs" style={[column, styles.header]}>
             <IconButton icon="chevronLeft" label="Back" onPress={goBack} />
-            <Text look="heading" numberOfLines={1} style={styles.fill}>
+            <Text look="heading" numberOfLines={2} style={styles.fill}>
               {title}
             </Text>
             {action}
