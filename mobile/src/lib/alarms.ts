@@ -124,7 +124,8 @@ export const alarms: AlarmSystem = {
     const alarmManager = { type: alarmType(alarm, granted) };
     await notifee.createTriggerNotification(notification, {
       type: TriggerType.TIMESTAMP,
-      timestamp: alarm.at,
+      // iOS drops milliseconds, and an alarm that rang early would be set again.
+      timestamp: Math.ceil(alarm.at / 1000) * 1000,
       alarmManager,
     });
   },

@@ -12,10 +12,11 @@ export function iosRules(settings, violate) {
     currentSettings,
     methods: { setNotificationCategories: (given) => void (categories = given) },
 
-    /** The trigger is built from date parts, which stop at the second. */
+    /** The trigger is built from date parts, which stop at the second. One that has passed never fires. */
     firingTime(_notification, { timestamp }, others) {
       if (others.length >= MOST_PENDING) violate(`iOS holds ${MOST_PENDING} requests, and drops one without an error.`);
-      return Math.floor(timestamp / 1000) * 1000;
+      const firesAt = Math.floor(timestamp / 1000) * 1000;
+      return firesAt > Date.now() ? firesAt : undefined;
     },
 
     present: ({ title, body, ios }) => ({
