@@ -1,6 +1,7 @@
 // Every rule of the product. Pure: the clock is always passed in.
 export * as field from './input/fields';
 export * from './alarms/plan';
+export { wantsAnswer } from './alarms/rings';
 export * from './commands/commands';
 export * from './commands/decision';
 export * from './disclaimer';

@@ -93,3 +93,20 @@ test('a dose months away has its alert, so it rings even if the app is never ope
   home.addTask({ repeat: 'custom', everyNDays: 84, startDate: '2027-03-20' });
   expect(home.alarms().filter(({ doseIds }) => doseIds.length > 0)[0].at).toBe(at('2027-03-20T08:00Z'));
 });
+
+test('rare tasks all get their nags, and a notice comes before the first dose with no alarm', () => {
+  const home = createHome();
+  for (const monthDay of [25, 1]) home.addTask({ repeat: 'monthly', monthDay });
+  const alarms = home.alarms({ budget: 60 });
+  expect(alarms).toHaveLength(13 + 13 + 1);
+  expect(alarms.at(-1)).toMatchObject({ id: 'cover', at: at('2027-02-25T07:30Z') });
+});
+
+test('a snooze rings even if the dose becomes missed first', () => {
+  const home = createHome();
+  const [dose] = home.doses(home.addTask(TODAY_ONLY), '2027-01-04');
+  home.goTo('19:30');
+  home.act('snoozeDose', dose, { minutes: 60 });
+  home.goTo('20:10');
+  expect(times(home.alarms())).toEqual(['20:30']);
+});

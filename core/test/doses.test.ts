@@ -121,6 +121,18 @@ describe('too soon', () => {
     expect(home.today().scheduled.at(-1)).toMatchObject({ task: { id: right }, caution: { reason: 'too_soon' } });
   });
 
+  test('a scheduled dose is too soon just after an as-needed one of the same medicine, and the next is not', () => {
+    const home = createHome();
+    home.addTask({ times: ['08:00', '20:00'] });
+    const extra = home.addTask({ repeat: 'as_needed' });
+    home.goTo('07:55');
+    home.act('takeDose', newAsNeededDose(home.records.tasks[extra], randomUUID(), home.now));
+    home.goTo('08:00');
+    expect(cautions(home)[1]).toBe('too_soon');
+    home.goTo('20:00');
+    expect(cautions(home)[2]).toBeUndefined();
+  });
+
   test('meals never warn', () => {
     const home = createHome();
     const task = home.addTask({ type: 'meal', medicationId: null, times: ['08:00', '09:00'] });

@@ -166,6 +166,37 @@ describe('edits', () => {
     expect(home.alarms()[0].at).toBe(at('08:10'));
   });
 
+  test('a second pause does not end on the first one’s resume date', () => {
+    const home = createHome();
+    const task = home.addTask({ active: false, resumeDate: '2027-01-06' });
+    home.goTo('2027-01-10T00:00Z');
+    home.run('editTask', task, { active: false });
+    expect(home.alarms()).toEqual([]);
+  });
+
+  test("editing a taper just after midnight leaves last night's dose ringing", () => {
+    const home = createHome();
+    const steps = [['08:00', '23:30'], ['08:00']].map((times) => ({ days: 1, dosesPerIntake: 1, times }));
+    const task = home.addTask({ repeat: 'taper', steps });
+    home.goTo('2027-01-05T00:05Z');
+    home.run('editTask', task, { endDate: '2027-02-01' });
+    expect(home.alarms()[0].at).toBe(at('2027-01-05T00:10Z'));
+  });
+
+  test.each([
+    [['23:30'], ['00:30'], 1],
+    [['00:00', '12:00'], ['11:00', '23:00'], 23],
+  ])('moving %j across midnight to %j is noticed for its gap of %d h', (times, moved, hours) => {
+    const home = createHome();
+    const task = home.addTask({ times });
+    home.goTo('2027-01-05T13:00Z');
+    const { records } = home;
+    home.run('editTask', task, { times: moved });
+    expect(closerDoseAfterEdit(records, records.tasks[task], home.records.tasks[task], home.now).spacing).toBe(
+      hours * 3_600_000,
+    );
+  });
+
   test('deleting a task keeps its history', () => {
     const home = createHome();
     const task = home.addTask();

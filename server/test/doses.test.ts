@@ -44,6 +44,16 @@ onEachDatabase((server) => {
     expect([(await dosesOn(TODAY))[0].status, await stock()]).toEqual(['pending', 10]);
   });
 
+  test('stock that covers the rest of a course is not low', async () => {
+    const { ben, path, medication } = await dueDose({ stockDoses: 5, endDate: '2027-01-08' });
+    await ben.post(`${path}/taken`);
+    expect(await ben.get(`/medications/${medication.id}`)).toMatchObject({
+      stockDoses: 4,
+      daysRemaining: 4,
+      lowWarned: false,
+    });
+  });
+
   test('a repeated undo touches no later Taken', async () => {
     const { ann, ben, path, stock } = await dueDose();
     const action = { actionId: randomUUID() };

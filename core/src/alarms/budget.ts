@@ -1,6 +1,6 @@
 // Phones hold few alarms. This picks the rings that matter most, and packs them into notifications.
 import { DAY } from '../time/calendar';
-import { ALARM_HORIZON, MOST_NAGS, type RingingDose } from './rings';
+import { MOST_NAGS, type RingingDose } from './rings';
 
 /** Past this many doses in 24 h, first alerts on the same minute share a notification, as nags always do. */
 const MOST_SEPARATE_ALERTS = 20;
@@ -22,7 +22,7 @@ export interface Selection {
 
 export function selectRings(doses: RingingDose[], now: number, budget: number): Selection {
   const dueSoon = doses.filter(({ dueAt }) => dueAt <= now + DAY);
-  const later = doses.slice(dueSoon.length).filter(({ dueAt }) => dueAt <= now + ALARM_HORIZON);
+  const later = doses.slice(dueSoon.length).filter(({ isPastPlan }) => !isPastPlan);
   const nextDueAt = doses.find(({ dueAt }) => dueAt > now)?.dueAt ?? now;
   const sharesAlerts = dueSoon.filter(({ dueAt }) => dueAt > now).length > MOST_SEPARATE_ALERTS;
 

@@ -4,11 +4,11 @@ import { doseOfPlan, isOpen, type Dose } from '../doses/dose';
 import { zoneOf, type Records } from '../records/records';
 import type { Task } from '../records/task';
 import { MISSED_AFTER, plannedDosesFrom } from '../schedule/planned-doses';
-import { DAY, MINUTE } from '../time/calendar';
+import { DAY, HOUR, MINUTE } from '../time/calendar';
 import { dayAt } from '../time/zones';
 
 export const MOST_NAGS = 12;
-export const ALARM_HORIZON = 14 * DAY;
+const ALARM_HORIZON = 14 * DAY;
 
 export interface RingingDose {
   dose: Dose;
@@ -18,6 +18,8 @@ export interface RingingDose {
   alertAt?: number;
   /** The nags still to come. */
   nagsAt: number[];
+  /** Gets no alarm. It marks where the task's cover ends. */
+  isPastPlan?: boolean;
 }
 
 function ringsOf(dose: Dose, task: Task, nextDoseAt: number, now: number): RingingDose {
@@ -43,7 +45,14 @@ function ringsOf(dose: Dose, task: Task, nextDoseAt: number, now: number): Ringi
   return { dose, task, dueAt, alertAt: alertAt > now ? alertAt : undefined, nagsAt };
 }
 
-/** A task's open doses up to the horizon, and the first one beyond it. */
+/** A snooze is a promise to ring, so it holds for a while even if the dose has since become missed. */
+export function wantsAnswer(dose: Dose, now: number): boolean {
+  if (dose.status !== 'missed') return isOpen(dose);
+  const snoozeUntil = snoozesInOrder(dose.actions).at(-1)?.snoozeUntil;
+  return !!snoozeUntil && now < Date.parse(snoozeUntil) + HOUR;
+}
+
+/** A task's open doses up to the horizon, and the first two beyond it. */
 function ringingDosesOf(records: Records, task: Task, now: number): RingingDose[] {
   const ringing: RingingDose[] = [];
   const plans = plannedDosesFrom(task, dayAt(now, zoneOf(records, task.householdId)) - 1);
@@ -51,9 +60,10 @@ function ringingDosesOf(records: Records, task: Task, now: number): RingingDose[
     const plan = current.value;
     const dose = doseOfPlan(records, task, plan, now);
     current = plans.next();
-    if (!isOpen(dose) || plan.withdrawn || (plan.untracked && dose.status !== 'snoozed')) continue;
-    ringing.push(ringsOf(dose, task, current.done ? Infinity : current.value.at, now));
-    if (plan.at > now + ALARM_HORIZON) break;
+    if (!wantsAnswer(dose, now) || plan.withdrawn || (plan.untracked && dose.status !== 'snoozed')) continue;
+    const isPastPlan = (ringing.at(-1)?.dueAt ?? now) > now + ALARM_HORIZON;
+    ringing.push({ ...ringsOf(dose, task, current.done ? Infinity : current.value.at, now), isPastPlan });
+    if (isPastPlan) break;
   }
   return ringing;
 }

@@ -8,8 +8,8 @@ export interface Situation {
   records: Records;
   actor: { id: string; displayName: string };
   now: number;
-  /** For a manual count that arrives late: how stock has moved since it was made. Only the server knows. */
-  movedSinceCount?: number;
+  /** For a manual count that arrives late: the refills made since. Only the server knows them. */
+  refilledSinceCount?: number;
 }
 
 export interface Changes extends Partial<RecordLists> {

@@ -1,9 +1,10 @@
 import type { z } from 'zod';
 import { addAmounts } from '../input/amount';
 import { MOST_STOCK, type medicationEditInput, type newMedicationInput, type refillInput } from '../records/medication';
+import type { DoseAction, DoseRecord } from '../records/dose';
 import { Refusal, badInput } from '../refusal';
 import { latestRevision, revise } from '../schedule/revisions';
-import { isBeforeCount, moveStock, type Moved } from '../stock/movements';
+import { isBeforeCount, moveStock, settleStock, withoutStockTaken, type Moved } from '../stock/movements';
 import { toIso } from '../time/calendar';
 import { editedFields, subject, tapTime, type Changes, type Situation } from './decision';
 
@@ -33,9 +34,22 @@ export function editMedication(situation: Situation, id: string, edit: z.output<
   if (isBeforeCount(medication, countedAt)) {
     throw new Refusal(409, 'counted_since', `${medication.name} has been counted again since, so that count stands.`);
   }
-  const amount = addAmounts(addAmounts(counted, situation.movedSinceCount ?? 0), -medication.stockDoses);
+  const amount = addAmounts(addAmounts(counted, situation.refilledSinceCount ?? 0), -medication.stockDoses);
   const userId = situation.actor.id;
-  return changesOf(moveStock({ ...medication, countedAt }, { cause: 'count', amount, happenedAt: countedAt, userId }));
+  const count = moveStock({ ...medication, countedAt }, { cause: 'count', amount, happenedAt: countedAt, userId });
+  const changes = { medications: [count.medication], stockChanges: [count.change], doseEvents: [] as DoseRecord[] };
+
+  // A count that arrives late didn't see the doses given since, so they are taken from it afresh.
+  const isSinceCount = ({ givenAt = '' }: DoseAction): boolean => givenAt > countedAt;
+  for (const dose of Object.values(situation.records.doseEvents)) {
+    if (dose.medicationId !== id || !dose.actions.some(isSinceCount)) continue;
+    const actions = dose.actions.map((action) => (isSinceCount(action) ? withoutStockTaken(action) : action));
+    const settled = settleStock({ ...dose, actions }, changes.medications[0]!, userId);
+    changes.medications = [settled.medication];
+    changes.stockChanges.push(...settled.stockChanges);
+    changes.doseEvents.push(settled.dose);
+  }
+  return changes;
 }
 
 export function refillMedication(situation: Situation, id: string, input: z.output<typeof refillInput>): Changes {

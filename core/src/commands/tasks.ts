@@ -31,7 +31,9 @@ export function editTask(situation: Situation, id: string, edit: TaskEdit): Chan
   const task = subject(situation, 'tasks', id, 'manage');
   // A custom rule goes by days apart or by weekdays, so setting one clears the other.
   const displaced = edit.everyNDays ? { weekdays: null } : edit.weekdays?.length ? { everyNDays: null } : {};
-  const edited = { ...task, ...displaced, ...editedFields(edit) };
+  // A new pause doesn't inherit the resume date of the last one.
+  const resumeDate = edit.active === false ? null : task.resumeDate;
+  const edited = { ...task, resumeDate, ...displaced, ...editedFields(edit) };
   const schedule = tidySchedule(edited);
   checkSchedule(situation, task.petId, schedule);
 

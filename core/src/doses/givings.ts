@@ -2,7 +2,8 @@
 import type { DoseRecord } from '../records/dose';
 import type { Records } from '../records/records';
 import { isMedicine, type Task } from '../records/task';
-import { DAY, MINUTE, toIso } from '../time/calendar';
+import { phaseFrom } from '../schedule/phases';
+import { DAY, MINUTE, dayOfDate, toIso } from '../time/calendar';
 import { isAsNeededDose } from './dose';
 
 /** With no schedule and no figure from the label, this still catches two people giving one dose. */
@@ -85,7 +86,9 @@ function minimumGap(records: Records, task: Task, dose: DoseRecord, other: DoseR
   if (interval === 0 && !isUnscheduled && other.taskId !== task.id) return 0;
   const ownersFigure = task.minGapMinutes ?? records.tasks[other.taskId]?.minGapMinutes;
   if (ownersFigure) return ownersFigure * MINUTE;
-  return isAsNeededDose(dose) ? AS_NEEDED_FALLBACK_GAP : interval / 2;
+  if (!isUnscheduled) return interval / 2;
+  const phase = !isAsNeededDose(dose) && phaseFrom(task, dayOfDate(dose.date));
+  return phase ? (phase.daysApart * DAY) / phase.times.length / 2 : AS_NEEDED_FALLBACK_GAP;
 }
 
 /** Why giving this dose at `at` deserves a second look. It never blocks. */

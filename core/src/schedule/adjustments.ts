@@ -53,22 +53,39 @@ export interface CloserDose {
   usualSpacing: number;
 }
 
-/** Set when an edit brings the next dose nearer to the one before it than the task's doses usually are. */
-export function closerDoseAfterEdit(records: Records, task: Task, edited: Task, now: number): CloserDose | undefined {
-  const [next] = upcomingDoses(records, edited, now);
-  const [formerNext] = upcomingDoses(records, task, now);
-  if (!next || (formerNext && formerNext.scheduledAt <= next.scheduledAt)) return undefined;
+/** A gap this many times the longest usual one means that the edit has left a dose out. */
+const LONG_GAP = 1.5;
 
+const gapsBetween = (instants: number[]): number[] => instants.slice(1).map((at, index) => at - instants[index]!);
+
+/** Set when an edit puts one of the next doses nearer to the one before it than usual, or much further from it. */
+export function closerDoseAfterEdit(records: Records, task: Task, edited: Task, now: number): CloserDose | undefined {
   const today = dayAt(now, latestRevision(task).timeZone);
   const reach = Math.ceil(phaseFrom(task, today)?.daysApart ?? 1) + 7;
   const around = [...plannedDosesFrom(task, today - reach, today + 2 * reach)];
-  const usualSpacing = Math.min(...around.slice(1).map((dose, index) => dose.at - around[index]!.at));
+  const usualGaps = gapsBetween(around.map(({ at }) => at));
+  const [next] = upcomingDoses(records, edited, now);
+  if (!next || usualGaps.length === 0) return undefined;
+
+  const usualSpacing = Math.min(...usualGaps);
   const recorded = Object.values(records.doseEvents).filter((dose) => dose.taskId === task.id);
   const previousAt = Math.max(
     ...around.filter((dose) => dose.at <= now && !dose.untracked).map((dose) => dose.at),
     ...recorded.flatMap(givingsOf).map((giving) => Date.parse(giving.givenAt)),
   );
+  const [formerNext] = upcomingDoses(records, task, now);
   const nextAt = Date.parse(next.scheduledAt);
-  const spacing = nextAt - previousAt;
-  return Number.isFinite(usualSpacing) && spacing < usualSpacing ? { nextAt, spacing, usualSpacing } : undefined;
+  const isSooner = !formerNext || next.scheduledAt < formerNext.scheduledAt;
+  if (isSooner && nextAt - previousAt < usualSpacing) return { nextAt, spacing: nextAt - previousAt, usualSpacing };
+  if (String(edited.times) === String(task.times)) return undefined;
+
+  // A time moved across midnight can leave one gap that neither the old times nor the new ones have.
+  const steady = [...plannedDosesFrom(edited, today + 1, today + 2 * reach)].map(({ at }) => at);
+  const normalGaps = [...usualGaps, ...gapsBetween(steady)];
+  const changeover = [...plannedDosesFrom(edited, today, today + 1)].map(({ at }) => at).filter((at) => at > now);
+  const lastDueAt = around.filter(({ at }) => at <= now).at(-1)?.at;
+  const instants = lastDueAt ? [lastDueAt, ...changeover] : changeover;
+  const gaps = gapsBetween(instants);
+  const odd = gaps.findIndex((gap) => gap < Math.min(...normalGaps) || gap > Math.max(...normalGaps) * LONG_GAP);
+  return odd < 0 ? undefined : { nextAt: instants[odd + 1]!, spacing: gaps[odd]!, usualSpacing };
 }

@@ -44,7 +44,11 @@ export function revise(task: Task, schedule: Schedule, timeZone: string, editedA
   const effectiveAt = Math.max(Math.min(editedAt, now), Date.parse(previous.effectiveAt));
   const today = dayAt(effectiveAt, timeZone);
   const slotIds = phasesOf(schedule).map((phase) =>
-    carrySlots(phase.times, slotsAround(previous, Math.max(today, phase.firstDay)), `-${editedAt.toString(36)}`),
+    carrySlots(
+      phase.times,
+      slotsAround(previous, Math.min(Math.max(today, phase.firstDay), phase.lastDay)),
+      `-${editedAt.toString(36)}`,
+    ),
   );
   const revision = { effectiveAt: toIso(effectiveAt), timeZone, schedule, slotIds };
   return { ...task, ...schedule, revisions: [...task.revisions, revision] };

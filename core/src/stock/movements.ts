@@ -20,6 +20,8 @@ export function moveStock(medication: Medication, change: Omit<StockChange, 'med
 export const isBeforeCount = ({ countedAt }: Medication, happenedAt: string): boolean =>
   !!countedAt && happenedAt < countedAt;
 
+export const withoutStockTaken = ({ stockTaken: _taken, ...action }: DoseAction): DoseAction => action;
+
 /** Brings stock in line with a dose's givings: the owning one counts, and so does any found "both given". */
 export function settleStock(
   dose: DoseRecord,
@@ -40,12 +42,12 @@ export function settleStock(
   const actions = dose.actions.map((action): DoseAction => {
     if (!action.givenAt || isBeforeCount(medication, action.givenAt)) return action;
     const counts = action === owner || (!action.undone && action.settled?.verdict === 'both_given');
-    const { stockTaken, ...withoutStock } = action;
+    const { stockTaken } = action;
     if (counts && stockTaken === undefined)
       return { ...action, stockTaken: move('dose', -dose.amount, action.givenAt) };
     if (counts || stockTaken === undefined) return action;
     move('undo', stockTaken, action.givenAt);
-    return withoutStock;
+    return withoutStockTaken(action);
   });
   return { dose: { ...dose, actions }, medication, stockChanges };
 }

@@ -1,7 +1,10 @@
 // What happens when an alarm is delivered, opened or answered. No screen need be mounted.
 import {
   LOCK_SCREEN_SNOOZE_MINUTES,
+  describeCaution,
   describeOutcome,
+  doseRow,
+  isRunning,
   doseHeading,
   findDose,
   isSettled,
@@ -35,14 +38,21 @@ export async function handleAlarmEvent(
 
   function checkAnswer(id: string, isUpToDate: boolean): Message {
     const { records } = store.getState();
+    const now = ports.now();
     const dose = current(id);
-    const outcome = dose && isSettled(dose) && describeOutcome(records, dose, ports.now());
-    const unsettled = isUpToDate ? 'Nobody has recorded it' : "Couldn't find out. Check with the others";
-    return {
+    const answer = (title: string, ...lines: (string | undefined)[]): Message => ({
       id: `answer:${id}`,
-      title: outcome || (dose ? unsettled : 'No longer scheduled'),
-      body: dose ? doseHeading(records, dose) : 'The schedule has changed. Open the app to see it.',
-    };
+      title,
+      body: [dose && doseHeading(records, dose), ...lines].filter(Boolean).join('\n'),
+    });
+    if (dose && isSettled(dose)) return answer(describeOutcome(records, dose, now)!);
+    if (!dose || dose.untracked || !isRunning(records, records.tasks[dose.taskId]!, now)) {
+      return answer('No longer scheduled', 'The schedule has changed. Open the app to see it.');
+    }
+    // It may have been given and recorded on another row.
+    const { caution } = doseRow(records, dose, now);
+    if (caution) return answer(describeCaution(records, caution, now, now));
+    return answer(isUpToDate ? 'Nobody has recorded it' : "Couldn't find out. Check with the others");
   }
 
   // The system may freeze the app at any point, so: save first, silence second, the network last.

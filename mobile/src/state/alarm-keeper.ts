@@ -1,5 +1,14 @@
 // One serial step that makes the system's alarms match the plan.
-import { MINUTE, findDose, isOpen, isRunning, noticesFor, planAlarms, type Alarm, type Records } from '@pet-care/core';
+import {
+  MINUTE,
+  findDose,
+  wantsAnswer,
+  isRunning,
+  noticesFor,
+  planAlarms,
+  type Alarm,
+  type Records,
+} from '@pet-care/core';
 import { activeUser, type Device } from './device';
 import type { HeldAlarm } from './ports';
 import { saveNotices } from './saved-data';
@@ -19,7 +28,7 @@ export interface AlarmKeeper {
 
 function isAwaited(records: Records, doseId: string, now: number): boolean {
   const dose = findDose(records, doseId, now);
-  if (!dose || !isOpen(dose) || !isRunning(records, records.tasks[dose.taskId]!, now)) return false;
+  if (!dose || !wantsAnswer(dose, now) || !isRunning(records, records.tasks[dose.taskId]!, now)) return false;
   return dose.snoozeUntil ? Date.parse(dose.snoozeUntil) <= now : !dose.untracked;
 }
 
@@ -44,7 +53,7 @@ export function createAlarmKeeper(device: Device): AlarmKeeper {
   async function matchAlarms(): Promise<void> {
     for (const doseId of settledIds.splice(0)) await ports.push.cancelNags(doseId);
     const [access, scheduled, displayed] = await Promise.all([alarms.access(), alarms.scheduled(), alarms.displayed()]);
-    const { records, syncedAt, isOpen: isAppOpen, alarmAccess } = store.getState();
+    const { records, syncedAt, isOpen, alarmAccess } = store.getState();
     if (access !== alarmAccess) store.setState({ alarmAccess: access });
     if (knownAt === null || syncedAt === null || Math.abs(syncedAt - knownAt) >= RESTAMP_AFTER) knownAt = syncedAt;
 
@@ -55,7 +64,7 @@ export function createAlarmKeeper(device: Device): AlarmKeeper {
     const late = scheduled.filter(({ at, doseIds }) => at <= now && doseIds.every((id) => isAwaited(records, id, now)));
     const wanted = stillWanted(records, [...displayed, ...late], now);
     for (const { id } of plan) wanted.add(id);
-    const removable = [...scheduled, ...displayed.filter(({ doseIds }) => isAppOpen || doseIds.length > 0)];
+    const removable = [...scheduled, ...displayed.filter(({ doseIds }) => isOpen || doseIds.length > 0)];
     const unwanted = removable.map(({ id }) => id).filter((id) => !wanted.has(id));
     // Removing comes first: iOS drops alarms past its limit, and may freeze the app at any point.
     if (unwanted.length > 0) await alarms.remove(unwanted);

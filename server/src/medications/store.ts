@@ -34,13 +34,13 @@ export async function saveStockChange({ db }: Write, change: StockChange): Promi
     .execute();
 }
 
-export async function stockMovedSince({ db }: Store, medicationId: string, since: string): Promise<number> {
+export async function refilledSince({ db }: Store, medicationId: string, since: string): Promise<number> {
   const { moved } = await db
     .selectFrom('stockChanges')
     .select((row) => row.fn.sum<number | string | null>('amount').as('moved'))
     .where('medicationId', '=', medicationId)
     .where('happenedAt', '>', since)
-    .where('cause', 'in', ['dose', 'undo', 'refill'])
+    .where('cause', '=', 'refill')
     .executeTakeFirstOrThrow();
   return fromThousandths(moved ?? 0);
 }

@@ -79,6 +79,12 @@ async function addChanges(
   page.medications.push(...(await readMedications(store, () => inRange)));
   page.tasks.push(...(await readTasks(store, () => inRange)));
   if (doses.length > 0) page.doseEvents.push(...(await readDoses(store, isListed)));
+  if (doses.length === DOSES_PER_PAGE) {
+    // One write can change several doses, and a page must not end in the middle of them.
+    const rest: Filter<'doses'> = (where) =>
+      where.and({ householdId: household.id, change: upTo }).and(where.not(isListed(where)));
+    page.doseEvents.push(...(await readDoses(store, rest)));
+  }
   const deleted = await store.db.selectFrom('deletedPets').select('id').where(inRange).execute();
   page.deletedPetIds.push(...deleted.map(({ id }) => id));
   const receipts = await store.db

@@ -27,7 +27,7 @@ import { writeToHousehold, type Place, type Write } from './transaction';
 export interface Serving<Body> {
   locate(id: string, body: Body): Promise<Place>;
   /** What the decision needs besides the household and the pet's medications and tasks. */
-  load?(write: Write, id: string, body: Body): Promise<Partial<RecordLists> & Pick<Situation, 'movedSinceCount'>>;
+  load?(write: Write, id: string, body: Body): Promise<Partial<RecordLists> & Pick<Situation, 'refilledSinceCount'>>;
   /** Runs once the core has allowed the command. False means that it is a repeat, with nothing to store. */
   admit?(write: Write, changes: Changes, id: string): Promise<boolean>;
   reply(records: Records, id: string, now: number): object;
@@ -79,7 +79,10 @@ export function serveCommand<Name extends CommandName>(
         const write = { ...opened, records: withRecords(withPet, extra) };
         const { records, now } = write;
 
-        const changes = decide({ records, actor: request.user, now, movedSinceCount: extra.movedSinceCount }, command);
+        const changes = decide(
+          { records, actor: request.user, now, refilledSinceCount: extra.refilledSinceCount },
+          command,
+        );
         if ((await serving.admit?.(write, changes, id)) === false) return serving.reply(records, id, now);
         await saveChanges(write, changes);
         return serving.reply(withChanges(records, changes), id, now);

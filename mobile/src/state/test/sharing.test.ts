@@ -24,6 +24,14 @@ test('a remote confirmation through the local PushService cancels the nags', asy
   expect(b.push.calls).toEqual([{ name: 'register' }, { name: 'cancelNags', eventId: dose.id }]);
 });
 
+test('Check says so when the owner has stopped the task', async () => {
+  const { ann, b, task, dose, goTo } = await twoPeople();
+  goTo('08:02');
+  await ann.delete(`/tasks/${task.id}`);
+  await b.engine.onAlarmEvent({ kind: 'check', doseIds: [dose.id] });
+  expect([b.messages.at(-1).title, b.alarms.size]).toEqual(['No longer scheduled', 0]);
+});
+
 test('a double tap records once', async () => {
   const { a, dose, onServer } = await twoPeople();
   const results = await Promise.allSettled([a.engine.doses.take(dose), a.engine.doses.take(dose)]);
@@ -132,6 +140,13 @@ describe("the evening's insulin is recorded on the morning row", () => {
     expect([titles(a), titles(b)]).toEqual([[], []]);
   });
 
+  test('Check on the evening alert answers with the warning', async () => {
+    const { b, laterDose, goTo } = await wrongRow();
+    goTo('20:00');
+    await b.engine.onAlarmEvent({ kind: 'check', doseIds: [laterDose.id] });
+    expect(b.messages.at(-1).title).toBe('Too soon: last given by Ann at 19:55, 5 min ago.');
+  });
+
   test('if it is given unwarned, both are told', async () => {
     const { a, b, laterDose, goTo, reconnect } = await wrongRow();
     goTo('20:00');
@@ -219,8 +234,8 @@ describe('stock', () => {
     expect([a.dose(dose.id).status, a.stock()]).toEqual(['taken', 10]);
   });
 
-  test('a count that arrives late keeps the doses given after it', async () => {
-    const { a, b, dose, medication, goTo, reconnect } = await twoPeople({ stockDoses: 20 });
+  test.each([20, 0])('a count that arrives late keeps the doses given after it (stock was %d)', async (stockDoses) => {
+    const { a, b, dose, medication, goTo, reconnect } = await twoPeople({ stockDoses });
     a.isOffline = true;
     goTo('07:00');
     await count(a, medication, 10);
@@ -228,6 +243,8 @@ describe('stock', () => {
     await b.engine.doses.take(dose);
     await reconnect(b, a);
     expect([a.stock(), b.stock()]).toEqual([9, 9]);
+    await b.engine.doses.undo({ doseId: dose.id, actionId: b.dose(dose.id).actions[0].id });
+    expect(b.stock()).toBe(10);
   });
 
   test('a refill from a slow clock counts if its device had seen the count', async () => {

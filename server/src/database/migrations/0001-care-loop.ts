@@ -141,7 +141,7 @@ create index doses_by_change on doses (household_id, change);
 create index doses_by_date on doses (task_id, date);
 create index doses_by_giving on doses (task_id, given_at);
 create index doses_by_activity on doses (task_id, active_at);
-create index doses_by_medication on doses (medication_id);
+create index doses_by_medication on doses (medication_id, active_at);
 create index doses_recorded_twice on doses (household_id) where has_open_report = 1;
 
 create table dose_actions (
