@@ -1,8 +1,9 @@
 // The system's date and time picker. Values are "YYYY-MM-DD" and "HH:mm", with no zone.
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { formatDate, toIso } from '@pet-care/core';
-import { useState, type ReactNode } from 'react';
+import { dateAt, formatDate, timeAt } from '@pet-care/core';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Platform, Pressable } from 'react-native';
+import { timeZone } from '@/lib/device';
 import { pressedLook } from '@/theme';
 import { IconButton } from './button';
 import { useInputBox } from './field';
@@ -19,19 +20,31 @@ export interface PickerProps {
   optional?: boolean;
 }
 
+const valueAt = (mode: PickerProps['mode'], instant: number, zone: string): string =>
+  (mode === 'date' ? dateAt : timeAt)(instant, zone);
+
 export function Picker({ mode, label, value, onChange, hasError, optional }: PickerProps): ReactNode {
   const box = useInputBox(!!hasError);
-  const [openedAt, setOpenedAt] = useState<Date>();
-  // The picker works in UTC, so the phone's own zone and clock changes can't shift a value.
-  const shown = value ? new Date(mode === 'date' ? `${value}T12:00Z` : `2000-01-01T${value}Z`) : openedAt;
-  const pick = (picked: Date): void =>
-    onChange(mode === 'date' ? toIso(+picked).slice(0, 10) : toIso(+picked).slice(11, 16));
+  const [openedWith, setOpenedWith] = useState<string>();
+  const shown = value || openedWith;
 
-  function toggle(): void {
-    const now = new Date();
+  // Android's dialog goes back to `value` whenever a handler changes, losing what the person has dialled.
+  const latestOnChange = useRef(onChange);
+  useEffect(() => void (latestOnChange.current = onChange));
+  const close = useCallback(() => setOpenedWith(undefined), []);
+  const pick = useCallback(
+    (_event: unknown, picked: Date) => {
+      if (Platform.OS === 'android') close();
+      latestOnChange.current(valueAt(mode, +picked, 'UTC'));
+    },
+    [mode, close],
+  );
+
+  function open(): void {
+    const start = value || valueAt(mode, Date.now(), timeZone());
     // iOS shows the picker in place, and reports nothing until its value moves.
-    if (!value && !openedAt && Platform.OS === 'ios') pick(now);
-    setOpenedAt(openedAt ? undefined : now);
+    if (!value && Platform.OS === 'ios') onChange(start);
+    setOpenedWith(start);
   }
 
   return (
@@ -41,7 +54,7 @@ export function Picker({ mode, label, value, onChange, hasError, optional }: Pic
           role="button"
           aria-label={label}
           aria-valuetext={value}
-          onPress={toggle}
+          onPress={openedWith ? close : open}
           style={({ pressed }) => [box, { flex: 1, justifyContent: 'center' }, pressed && pressedLook]}
         >
           <Text colour={value ? 'ink' : 'muted'}>
@@ -50,17 +63,15 @@ export function Picker({ mode, label, value, onChange, hasError, optional }: Pic
         </Pressable>
         {optional && !!value && <IconButton icon="x" label={`Clear ${label}`} onPress={() => onChange('')} />}
       </Row>
-      {openedAt && shown && (
+      {openedWith && (
+        // The picker works in UTC, so the phone's own zone and clock changes can't shift a value.
         <DateTimePicker
           mode={mode}
-          value={shown}
+          value={new Date(mode === 'date' ? `${shown}T12:00Z` : `2000-01-01T${shown}Z`)}
           timeZoneName="UTC"
           display={Platform.OS === 'ios' ? 'spinner' : 'default'}
-          onDismiss={() => setOpenedAt(undefined)}
-          onValueChange={(_event, picked) => {
-            if (Platform.OS === 'android') setOpenedAt(undefined);
-            pick(picked);
-          }}
+          onDismiss={close}
+          onValueChange={pick}
         />
       )}
     </>
