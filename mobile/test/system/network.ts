@@ -58,6 +58,8 @@ export function createNetwork() {
     connect(app) {
       listeners = [];
       globalThis.XMLHttpRequest = xmlHttpRequestFor(app);
+      // Expo would otherwise put its own fetch, which needs a native module, in place of this one.
+      process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
       globalThis.fetch = async (url, options) => {
         const { status, headers, body } = await app.call(() => send(url, options));
         return new Response(body, { status, headers });
