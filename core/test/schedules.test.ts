@@ -1,5 +1,5 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
-import { closerDoseAfterEdit, dateAt, describeSchedule, instantOf, timesEvery } from '../src';
+import { unusualGapAfterEdit, dateAt, describeSchedule, instantOf, timesEvery } from '../src';
 import { at, createHome } from './home';
 // Instants worked out independently, with python-dateutil and zoneinfo.
 import references from './reference-schedules.json';
@@ -192,7 +192,7 @@ describe('edits', () => {
     home.goTo('2027-01-05T13:00Z');
     const { records } = home;
     home.run('editTask', task, { times: moved });
-    expect(closerDoseAfterEdit(records, records.tasks[task], home.records.tasks[task], home.now).spacing).toBe(
+    expect(unusualGapAfterEdit(records, records.tasks[task], home.records.tasks[task], home.now).spacing).toBe(
       hours * 3_600_000,
     );
   });
@@ -216,7 +216,7 @@ describe('edits', () => {
     const closerAfter = (times) => {
       home.records = records;
       home.run('editTask', task, { times });
-      return closerDoseAfterEdit(records, records.tasks[task], home.records.tasks[task], home.now);
+      return unusualGapAfterEdit(records, records.tasks[task], home.records.tasks[task], home.now);
     };
     expect(closerAfter(['08:00', '14:00'])).toEqual({
       nextAt: at('14:00'),

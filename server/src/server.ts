@@ -46,6 +46,8 @@ async function buildApp(settings: Settings, services: Services, webRoot?: string
     logger: { level: 'error' },
     bodyLimit: MOST_BODY_BYTES,
     requestTimeout: 30_000,
+    // Held requests and browsers' spare connections would keep a stopping server up. A write that is cut off is retried.
+    forceCloseConnections: true,
     frameworkErrors: answerError,
   });
   app.setErrorHandler(answerError);

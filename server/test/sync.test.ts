@@ -1,3 +1,6 @@
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { addDays } from '@pet-care/core';
 import { expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../src/server';
@@ -29,6 +32,16 @@ onEachDatabase((server) => {
     expect(await wakesOn(ben, () => ann.delete(`/households/${household.id}/members/${ben.id}`))).toMatchObject({
       households: [],
     });
+  });
+
+  test('a server stops at once, though a request is held and a connection is idle', async () => {
+    const second = await startServer(server.settings, { now: server.now });
+    const client = clientFor(second.url, (await server.signIn('Ann')).token);
+    const held = client.get(`/sync?since=${(await client.get('/sync')).cursor}&wait=25`).catch(() => 'cut');
+    const idle = connect(Number(new URL(second.url).port), '127.0.0.1').on('error', () => undefined);
+    await once(idle, 'connect');
+    await Promise.race([second.close(), sleep(5000).then(() => Promise.reject(new Error('Still running')))]);
+    expect(await held).toBe('cut');
   });
 
   test('a held request with nothing to say ends after its wait', async () => {

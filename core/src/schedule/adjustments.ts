@@ -47,7 +47,7 @@ export function countFromGiving(task: Task, dose: Dose): (TaskEdit & { startDate
   return task.endDate && task.endDate < edit.startDate ? undefined : edit;
 }
 
-export interface CloserDose {
+export interface UnusualGap {
   nextAt: number;
   spacing: number;
   usualSpacing: number;
@@ -59,7 +59,7 @@ const LONG_GAP = 1.5;
 const gapsBetween = (instants: number[]): number[] => instants.slice(1).map((at, index) => at - instants[index]!);
 
 /** Set when an edit puts one of the next doses nearer to the one before it than usual, or much further from it. */
-export function closerDoseAfterEdit(records: Records, task: Task, edited: Task, now: number): CloserDose | undefined {
+export function unusualGapAfterEdit(records: Records, task: Task, edited: Task, now: number): UnusualGap | undefined {
   const today = dayAt(now, latestRevision(task).timeZone);
   const reach = Math.ceil(phaseFrom(task, today)?.daysApart ?? 1) + 7;
   const around = [...plannedDosesFrom(task, today - reach, today + 2 * reach)];

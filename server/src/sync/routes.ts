@@ -14,13 +14,6 @@ const syncQuery = z.object({
 });
 
 export function syncRoutes(app: FastifyInstance, services: Services): void {
-  const held = new Set<() => void>();
-  let isClosing = false;
-  app.addHook('preClose', async () => {
-    isClosing = true;
-    for (const release of held) release();
-  });
-
   app.get('/sync', async (request, reply) => {
     const { since, wait } = parseInput(syncQuery, request.query);
     const cursor = since ? readCursor(since) : undefined;
@@ -30,22 +23,17 @@ export function syncRoutes(app: FastifyInstance, services: Services): void {
     // Subscribed before the first read, so that no change falls between the two.
     const unsubscribe = services.wakeups.subscribe(request.user.id, release);
     const timer = setTimeout(release, Math.min(wait, LONGEST_WAIT_SECONDS) * 1000);
-    held.add(release);
     reply.raw.once('close', release);
     try {
       const page = await readPage(services, request.user.id, cursor);
       if (wait === 0 || page.cursor !== since) return page;
       await released;
-      if (isClosing || reply.raw.destroyed) {
-        reply.header('connection', 'close');
-        return page;
-      }
+      if (reply.raw.destroyed) return page;
       await authenticate(services, request);
       return await readPage(services, request.user.id, cursor);
     } finally {
       unsubscribe();
       clearTimeout(timer);
-      held.delete(release);
     }
   });
 }

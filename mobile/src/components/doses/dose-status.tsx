@@ -12,7 +12,7 @@ import {
 } from '@pet-care/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDevice, useView } from '@/components/shell/use-device';
+import { useDevice } from '@/components/shell/use-device';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { usePalette } from '@/components/ui/palette';
 import { Caption } from '@/components/ui/text';
@@ -37,12 +37,10 @@ function statusInWords(records: Records, dose: Dose, now: number, isChecking: bo
 }
 
 export function DoseStatus({ dose }: { dose: Dose }): ReactNode {
-  const { records, now } = useView();
-  const { connection, unsent } = useDevice((state) => ({
-    connection: state.connection,
-    unsent: isUnsent(dose.id, state.queue),
-  }));
-  const [words, tone] = statusInWords(records, dose, now, connection === 'checking');
+  const [words, tone] = useDevice(({ records, now, connection }) =>
+    statusInWords(records, dose, now, connection === 'checking'),
+  );
+  const [connection, unsent] = useDevice(({ connection, queue }) => [connection, isUnsent(dose.id, queue)] as const);
   const reports = secondReports(dose.actions).filter(({ settled }) => settled?.verdict !== 'same_dose');
   const note = decidingAction(dose.actions)?.note;
   return (

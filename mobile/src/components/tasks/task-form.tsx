@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
   TASK_TYPES,
-  closerDoseAfterEdit,
+  unusualGapAfterEdit,
   dateAt,
   describeDuration,
   describeMoment,
@@ -110,14 +110,19 @@ function MoreOptions(): ReactNode {
   );
 }
 
-async function acceptsCloserDose(task: Task, commands: Command[]): Promise<boolean> {
+async function acceptsUnusualGap(task: Task, commands: Command[]): Promise<boolean> {
   const view = currentView();
   const { records, now } = view;
-  const closer = closerDoseAfterEdit(records, task, recordsAfter(view, commands).tasks[task.id]!, now);
-  if (!closer) return true;
-  const when = describeMoment(closer.nextAt, zoneOf(records, task.householdId), now);
-  const message = `It would be due ${when}, ${describeDuration(closer.spacing)} after the one before. They are usually ${describeDuration(closer.usualSpacing)} apart.`;
-  return ask({ title: 'The next dose comes sooner', message, confirm: 'Save anyway', cancel: 'Keep editing' });
+  const gap = unusualGapAfterEdit(records, task, recordsAfter(view, commands).tasks[task.id]!, now);
+  if (!gap) return true;
+  const when = describeMoment(gap.nextAt, zoneOf(records, task.householdId), now);
+  const message = `It would be due ${when}, ${describeDuration(gap.spacing)} after the one before. They are usually ${describeDuration(gap.usualSpacing)} apart.`;
+  return ask({
+    title: gap.spacing < gap.usualSpacing ? 'The next dose comes sooner' : 'This leaves a long gap',
+    message,
+    confirm: 'Save anyway',
+    cancel: 'Keep editing',
+  });
 }
 
 export function TaskForm({
@@ -142,7 +147,7 @@ export function TaskForm({
 
   async function save(entry: TaskEntry): Promise<(() => void) | undefined> {
     const commands = commandsFor(entry, before);
-    if (task && !(await acceptsCloserDose(task, commands))) return undefined;
+    if (task && !(await acceptsUnusualGap(task, commands))) return undefined;
     for (const command of commands) await engine.submit(command);
     return goBack;
   }

@@ -17,6 +17,7 @@ import { engine } from '@/state/current-engine';
 import { space } from '@/theme';
 import { AlarmBanner, SyncBanners } from './device-banners';
 import { NoticeBanners } from './notice-banners';
+import { rowContent } from './row-content';
 import { SummaryCard } from './summary-card';
 import { todayItems, type TodayItem } from './today-items';
 import { TodayRow } from './today-row';
@@ -59,7 +60,7 @@ export function TodayList(): ReactNode {
     if (item.kind === 'row') {
       return (
         <CardSlice isFirst={item.isFirst} isLast={item.isLast}>
-          <TodayRow key={item.key} row={item.row} isToday={dayOffset === 0} deviceZone={deviceZone} />
+          <TodayRow key={item.key} {...rowContent(records, item.row, now, dayOffset === 0, deviceZone)} />
         </CardSlice>
       );
     }

@@ -1,60 +1,21 @@
-import {
-  MINUTE,
-  dateAt,
-  describeCaution,
-  describeDay,
-  describeLastGiven,
-  doseAmountInWords,
-  doseHeading,
-  isAsNeededDose,
-  isSettled,
-  timeAt,
-  wordsFor,
-  zoneOf,
-  type DoseRow,
-} from '@pet-care/core';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { confirmDose, openSnoozeSheet, skipDose } from '@/components/doses/dose-flows';
 import { openDoseSheet } from '@/components/doses/dose-sheet';
-import { DoseMark, DoseStatus, isDue } from '@/components/doses/dose-status';
-import { useView } from '@/components/shell/use-device';
+import { DoseMark, DoseStatus } from '@/components/doses/dose-status';
 import { Button, usePress } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { usePalette } from '@/components/ui/palette';
 import { Caption, Text } from '@/components/ui/text';
 import { pressedLook, size, space } from '@/theme';
+import type { RowContent } from './row-content';
 
-/** Any earlier, the shortest snooze would end before the dose is due. */
-const SNOOZE_OFFERED_BEFORE = 10 * MINUTE;
 const TIME_WIDTH = 44;
 
-interface Props {
-  row: DoseRow;
-  /** On other days a dose is recorded from its sheet, where the time is asked. */
-  isToday: boolean;
-  deviceZone: string;
-}
-
-export function TodayRow({ row: { dose, task, pet, lastGiven, caution }, isToday, deviceZone }: Props): ReactNode {
-  const { records, now } = useView();
+function DoseLine(content: RowContent): ReactNode {
+  const { dose, time, subject, caution, button, past, isToday, isOffer, isWaiting, isUrgent, canSnooze } = content;
   const { attentionWash } = usePalette();
-  const zone = zoneOf(records, dose.householdId);
-  const dueAt = Date.parse(dose.scheduledAt);
-  const isOffer = isAsNeededDose(dose) && dose.actions.length === 0;
-  const [time, timeHere] = isOffer ? ['Any', 'Any'] : [timeAt(dueAt, zone), timeAt(dueAt, deviceZone)];
-  const today = dateAt(now, zone);
-  const details = [
-    pet.name,
-    doseAmountInWords(records, dose),
-    isToday && dose.date !== today && `due ${describeDay(dose.date, today)}`,
-    timeHere !== time && `${timeHere} here`,
-  ];
-  const subject = `${doseHeading(records, dose)}${isOffer ? '' : `, ${time}`}`;
-  const { button, past } = wordsFor(task);
-  const isWaiting = isToday && !isSettled(dose);
-  const canSnooze = dose.status !== 'missed' && !isOffer && dueAt - now <= SNOOZE_OFFERED_BEFORE;
   const mark = usePress(() => (isToday ? confirmDose(dose) : openDoseSheet(dose)));
 
   return (
@@ -77,17 +38,17 @@ export function TodayRow({ row: { dose, task, pet, lastGiven, caution }, isToday
           style={({ pressed }) => [styles.words, pressed && pressedLook]}
         >
           <Text look="strong">{dose.title}</Text>
-          <Caption>{details.filter(Boolean).join(' · ')}</Caption>
-          <Caption colour="ink">{!isSettled(dose) && task.instructions}</Caption>
+          <Caption>{content.details}</Caption>
+          <Caption colour="ink">{content.instructions}</Caption>
           {!isOffer && <DoseStatus dose={dose} />}
-          <Caption>{isWaiting && !caution && lastGiven && describeLastGiven(records, lastGiven, now)}</Caption>
+          <Caption>{content.lastGiven}</Caption>
         </Pressable>
       </Row>
-      {isWaiting && caution && (
+      {caution && (
         <Row style={[styles.caution, { backgroundColor: attentionWash }]}>
           <Icon name="triangleAlert" size={16} colour="attention" />
           <Caption colour="attention" style={styles.cautionWords}>
-            {describeCaution(records, caution, now, now)}
+            {caution}
           </Caption>
         </Row>
       )}
@@ -97,7 +58,7 @@ export function TodayRow({ row: { dose, task, pet, lastGiven, caution }, isToday
             label={button}
             spokenAs={`${button}: ${subject}`}
             icon="check"
-            look={isDue(dose, now) && !caution ? 'main' : 'soft'}
+            look={isUrgent ? 'main' : 'soft'}
             compact
             grow
             onPress={mark.press}
@@ -119,6 +80,9 @@ export function TodayRow({ row: { dose, task, pet, lastGiven, caution }, isToday
     </View>
   );
 }
+
+/** Every change to the records works out all the rows anew, but only those that read differently are drawn again. */
+export const TodayRow = memo(DoseLine, (before, after) => JSON.stringify(before) === JSON.stringify(after));
 
 const styles = StyleSheet.create({
   row: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
