@@ -91,6 +91,13 @@ function minimumGap(records: Records, task: Task, dose: DoseRecord, other: DoseR
   return phase ? (phase.daysApart * DAY) / phase.times.length / 2 : AS_NEEDED_FALLBACK_GAP;
 }
 
+const distance = (giving: Giving, at: number): number => Math.abs(at - Date.parse(giving.givenAt));
+
+function caution(reason: Caution['reason'], causes: Giving[], at: number): Caution | undefined {
+  const [nearest, ...others] = causes.sort((a, b) => distance(a, at) - distance(b, at));
+  return nearest && { reason, givings: [nearest, ...others] };
+}
+
 /** Why giving this dose at `at` deserves a second look. It never blocks. */
 export function cautionFor(
   records: Records,
@@ -99,22 +106,16 @@ export function cautionFor(
   dose: DoseRecord,
   at: number,
 ): Caution | undefined {
-  const distance = (giving: Giving): number => Math.abs(at - Date.parse(giving.givenAt));
-  const caution = (reason: Caution['reason'], causes: Giving[]): Caution | undefined => {
-    const [nearest, ...others] = causes.sort((a, b) => distance(a) - distance(b));
-    return nearest && { reason, givings: [nearest, ...others] };
-  };
-
   if (task.maxPerDay) {
     const inLastDay = otherGivings(index, task, dose, toIso(at - DAY))
       .flat()
-      .filter((giving) => Date.parse(giving.givenAt) <= at && distance(giving) < DAY);
-    if (inLastDay.length >= task.maxPerDay) return caution('daily_maximum', inLastDay);
+      .filter((giving) => Date.parse(giving.givenAt) <= at && distance(giving, at) < DAY);
+    if (inLastDay.length >= task.maxPerDay) return caution('daily_maximum', inLastDay, at);
   }
   // Each task's nearest giving on either side, so that one task's giving can't hide another's.
   const moment = toIso(at);
   const tooNear = otherGivings(index, task, dose, moment)
     .flatMap((givings) => givings.slice(givings.at(-1) && givings.at(-1)!.givenAt <= moment ? -2 : -1))
-    .filter((giving) => distance(giving) < minimumGap(records, task, dose, giving.dose));
-  return caution('too_soon', tooNear);
+    .filter((giving) => distance(giving, at) < minimumGap(records, task, dose, giving.dose));
+  return caution('too_soon', tooNear, at);
 }

@@ -33,9 +33,14 @@ function coversCourse(records: Records, tasks: Task[], stock: number, today: num
   return true;
 }
 
-export function supplyOf(records: Records, medication: Medication, now: number): Supply {
+export function supplyOf(
+  records: Records,
+  medication: Medication,
+  now: number,
+  allTasks = Object.values(records.tasks),
+): Supply {
   const today = dayAt(now, zoneOf(records, medication.householdId));
-  const tasks = Object.values(records.tasks).filter(
+  const tasks = allTasks.filter(
     (task) => task.medicationId === medication.id && isRunning(records, task, now) && phaseFrom(task, today),
   );
   const dailyUsage = tasks.reduce((sum, task) => {
@@ -50,9 +55,10 @@ export function supplyOf(records: Records, medication: Medication, now: number):
 }
 
 export function supplies(records: Records, now: number): Supply[] {
+  const tasks = Object.values(records.tasks);
   return Object.values(records.medications)
     .filter((medication) => !medication.deletedAt && records.pets[medication.petId]?.archived === false)
-    .map((medication) => supplyOf(records, medication, now));
+    .map((medication) => supplyOf(records, medication, now, tasks));
 }
 
 export function describeSupply({ medication, daysRemaining }: Supply): string {
