@@ -38,15 +38,15 @@ export interface GivingIndex {
   tasksOfMedication: Map<string, Set<string>>;
 }
 
-export function indexGivings({ doseEvents }: Records): GivingIndex {
+export function indexGivings(records: Records, doses = Object.values(records.doseEvents)): GivingIndex {
   const index: GivingIndex = { byTask: new Map(), tasksOfMedication: new Map() };
-  for (const id in doseEvents) {
-    const dose = doseEvents[id]!;
+  for (const dose of doses) {
     const { taskId, medicationId } = dose;
     let givings = index.byTask.get(taskId);
     if (!givings) index.byTask.set(taskId, (givings = []));
+    const isLinkKnown = givings.at(-1)?.dose.medicationId === medicationId;
     for (const giving of givingsOf(dose)) givings.push(giving);
-    if (!medicationId) continue;
+    if (!medicationId || isLinkKnown) continue;
     const tasks = index.tasksOfMedication.get(medicationId);
     if (tasks) tasks.add(taskId);
     else index.tasksOfMedication.set(medicationId, new Set([taskId]));

@@ -12,6 +12,7 @@ import {
 } from '../doses/dose';
 import { cautionFor, indexGivings, lastGiven, type Caution, type Giving, type GivingIndex } from '../doses/givings';
 import { settlingAction } from '../doses/actions';
+import type { DoseRecord } from '../records/dose';
 import type { Pet } from '../records/pet';
 import { zoneOf, type Records } from '../records/records';
 import type { Task } from '../records/task';
@@ -68,40 +69,44 @@ function offersAsNeeded({ repeat, startDate, endDate }: Task, today: number): bo
   return repeat === 'as_needed' && startDate <= dateOfDay(today) && (!endDate || endDate >= dateOfDay(today));
 }
 
-/** Settled doses that the day's plans don't list: as-needed ones, and earlier ones settled today. */
-function addRecordedDoses(records: Records, dayOffset: number, now: number, doses: Map<string, Dose>): void {
-  const days = new Map(
-    Object.values(records.households).map(({ id, timeZone }) => {
-      const day = dayAt(now, timeZone) + dayOffset;
-      return [id, { date: dateOfDay(day), startsAt: toIso(instantOn(day, '00:00', timeZone)) }];
-    }),
-  );
-  for (const record of Object.values(records.doseEvents)) {
-    const day = days.get(record.householdId);
-    if (!day || record.date > day.date || doses.has(record.id)) continue;
-    const action = settlingAction(record.actions);
-    if (!action) continue;
-    if (record.date === day.date) doses.set(record.id, doseOfRecord(record, now));
-    else if (dayOffset === 0 && action.givenAt && action.givenAt >= day.startsAt) {
-      doses.set(record.id, findDose(records, record.id, now)!);
-    }
+/** Settled doses on the day's date, which include those that no plan lists, such as as-needed ones. */
+function settledOnDay(records: Records, recorded: DoseRecord[], dayOffset: number, now: number): DoseRecord[] {
+  return Object.values(records.households).flatMap(({ id, timeZone }) => {
+    const date = dateOfDay(dayAt(now, timeZone) + dayOffset);
+    return recorded.filter((dose) => dose.date === date && dose.householdId === id && settlingAction(dose.actions));
+  });
+}
+
+/** A task's doses from earlier dates that were given today. */
+function givenLate(index: GivingIndex, task: Task, today: number, zone: string): DoseRecord[] {
+  const startsAt = toIso(instantOn(today, '00:00', zone));
+  const found: DoseRecord[] = [];
+  for (const { dose, givenAt } of index.byTask.get(task.id) ?? []) {
+    if (givenAt < startsAt) break;
+    if (dose.date < dateOfDay(today)) found.push(dose);
   }
+  return found;
 }
 
 export function buildDay(records: Records, dayOffset: number, now: number): DayView {
   const doses = new Map<string, Dose>();
   const overdue: Dose[] = [];
   const asNeeded: Dose[] = [];
+  const recorded = Object.values(records.doseEvents);
+  const index = indexGivings(records, recorded);
 
   for (const task of Object.values(records.tasks)) {
-    const today = dayAt(now, zoneOf(records, task.householdId));
+    const zone = zoneOf(records, task.householdId);
+    const today = dayAt(now, zone);
     const running = isRunning(records, task, now);
     for (const plan of plannedDosesOn(task, today + dayOffset)) {
       const dose = doseOfPlan(records, task, plan, now);
       const isExpected = (running || dayOffset !== 0) && !plan.withdrawn && !(plan.untracked && dayOffset < 0);
       if (isExpected || isSettled(dose)) doses.set(dose.id, dose);
     }
-    if (!running || dayOffset !== 0) continue;
+    if (dayOffset !== 0) continue;
+    for (const { id } of givenLate(index, task, today, zone)) doses.set(id, findDose(records, id, now)!);
+    if (!running) continue;
 
     for (const plan of plannedDosesOn(task, today - 1)) {
       const dose = now - plan.at < MISSED_AFTER && doseOfPlan(records, task, plan, now);
@@ -113,9 +118,10 @@ export function buildDay(records: Records, dayOffset: number, now: number): DayV
     }
     if (offersAsNeeded(task, today)) asNeeded.push(newAsNeededDose(task, UNRECORDED_SLOT, now));
   }
-  addRecordedDoses(records, dayOffset, now, doses);
+  for (const record of settledOnDay(records, recorded, dayOffset, now)) {
+    if (!doses.has(record.id)) doses.set(record.id, doseOfRecord(record, now));
+  }
 
-  const index = indexGivings(records);
   const rowsOf = (list: Dose[]): DoseRow[] =>
     list
       .sort((a, b) => byScheduledTime(a, b) || (a.title + a.id < b.title + b.id ? -1 : 1))
