@@ -1,7 +1,8 @@
 // "Last given" and "too soon", across all the tasks of one medicine.
 import type { DoseRecord } from '../records/dose';
-import type { Records } from '../records/records';
+import { doseList, type Records } from '../records/records';
 import { isMedicine, type Task } from '../records/task';
+import { remembered } from '../remembered';
 import { phaseFrom } from '../schedule/phases';
 import { DAY, MINUTE, dayOfDate, toIso } from '../time/calendar';
 import { isAsNeededDose } from './dose';
@@ -38,9 +39,11 @@ export interface GivingIndex {
   tasksOfMedication: Map<string, Set<string>>;
 }
 
-export function indexGivings(records: Records, doses = Object.values(records.doseEvents)): GivingIndex {
+export const indexGivings = (records: Records): GivingIndex => indexOfTable(records.doseEvents);
+
+const indexOfTable = remembered((doses: Records['doseEvents']): GivingIndex => {
   const index: GivingIndex = { byTask: new Map(), tasksOfMedication: new Map() };
-  for (const dose of doses) {
+  for (const dose of doseList(doses)) {
     const { taskId, medicationId } = dose;
     let givings = index.byTask.get(taskId);
     if (!givings) index.byTask.set(taskId, (givings = []));
@@ -53,7 +56,7 @@ export function indexGivings(records: Records, doses = Object.values(records.dos
   }
   for (const givings of index.byTask.values()) givings.sort(newestFirst);
   return index;
-}
+});
 
 const newestFirst = (a: Giving, b: Giving): number => (a.givenAt < b.givenAt ? 1 : -1);
 

@@ -1,6 +1,7 @@
 // The shared records, as a device holds them all and as the server loads those that one decision needs.
 import { z } from 'zod';
-import { doseRecordSchema } from './dose';
+import { remembered } from '../remembered';
+import { doseRecordSchema, type DoseRecord } from './dose';
 import { householdSchema, membershipId, membershipSchema } from './household';
 import { medicationSchema } from './medication';
 import { petSchema } from './pet';
@@ -77,6 +78,8 @@ export function withoutPets(records: Records, petIds: readonly string[]): Record
   if (petIds.length === 0) return records;
   return withoutOrphans({ ...records, pets: filterTable(records.pets, (pet) => !petIds.includes(pet.id)) });
 }
+
+export const doseList = remembered((doses: Records['doseEvents']): readonly DoseRecord[] => Object.values(doses));
 
 export const nameOf = (records: Records, householdId: string, userId: string): string =>
   records.memberships[membershipId(householdId, userId)]?.displayName ?? 'Someone';

@@ -1,5 +1,6 @@
 // The days on which one schedule has doses. A taper has a phase for each step; other schedules have one.
 import type { Schedule } from '../records/schedule';
+import { remembered } from '../remembered';
 import { dayInMonth, dayOfDate, monthOf, weekdayOf } from '../time/calendar';
 
 const DAYS_IN_AVERAGE_MONTH = 365.25 / 12;
@@ -69,12 +70,7 @@ function buildPhases(schedule: Schedule): Phase[] {
   return [{ index: 0, firstDay, lastDay: endDay, times: schedule.times, amount: schedule.dosesPerIntake, ...pattern }];
 }
 
-const builtPhases = new WeakMap<Schedule, Phase[]>();
-
-export function phasesOf(schedule: Schedule): Phase[] {
-  if (!builtPhases.has(schedule)) builtPhases.set(schedule, buildPhases(schedule));
-  return builtPhases.get(schedule)!;
-}
+export const phasesOf = remembered(buildPhases);
 
 /** The phase in force on a day or next to come. Undefined once the schedule has ended. */
 export const phaseFrom = (schedule: Schedule, day: number): Phase | undefined =>

@@ -1,5 +1,6 @@
 // The doses that a task's revisions call for.
 import type { Revision, Task } from '../records/task';
+import { remembered } from '../remembered';
 import { DAY, HOUR } from '../time/calendar';
 import { dayAt, instantOn } from '../time/zones';
 import { nextDosingDay, phaseFrom } from './phases';
@@ -18,12 +19,7 @@ export interface PlannedDose {
   withdrawn: boolean;
 }
 
-const parsedInstants = new WeakMap<Revision, number>();
-
-function effectiveAt(revision: Revision): number {
-  if (!parsedInstants.has(revision)) parsedInstants.set(revision, Date.parse(revision.effectiveAt));
-  return parsedInstants.get(revision)!;
-}
+const effectiveAt = remembered((revision: Revision): number => Date.parse(revision.effectiveAt));
 
 /** The last revision that was in force before the day began anywhere on Earth. It hides all earlier ones. */
 function baseRevisionIndex({ revisions }: Task, day: number): number {

@@ -14,7 +14,7 @@ import { cautionFor, indexGivings, lastGiven, type Caution, type Giving, type Gi
 import { settlingAction } from '../doses/actions';
 import type { DoseRecord } from '../records/dose';
 import type { Pet } from '../records/pet';
-import { zoneOf, type Records } from '../records/records';
+import { doseList, zoneOf, type Records } from '../records/records';
 import type { Task } from '../records/task';
 import { phasesOf } from '../schedule/phases';
 import { MISSED_AFTER, plannedDosesFrom, plannedDosesOn } from '../schedule/planned-doses';
@@ -70,10 +70,12 @@ function offersAsNeeded({ repeat, startDate, endDate }: Task, today: number): bo
 }
 
 /** Settled doses on the day's date, which include those that no plan lists, such as as-needed ones. */
-function settledOnDay(records: Records, recorded: DoseRecord[], dayOffset: number, now: number): DoseRecord[] {
+function settledOnDay(records: Records, dayOffset: number, now: number): DoseRecord[] {
   return Object.values(records.households).flatMap(({ id, timeZone }) => {
     const date = dateOfDay(dayAt(now, timeZone) + dayOffset);
-    return recorded.filter((dose) => dose.date === date && dose.householdId === id && settlingAction(dose.actions));
+    return doseList(records.doseEvents).filter(
+      (dose) => dose.date === date && dose.householdId === id && settlingAction(dose.actions),
+    );
   });
 }
 
@@ -92,8 +94,7 @@ export function buildDay(records: Records, dayOffset: number, now: number): DayV
   const doses = new Map<string, Dose>();
   const overdue: Dose[] = [];
   const asNeeded: Dose[] = [];
-  const recorded = Object.values(records.doseEvents);
-  const index = indexGivings(records, recorded);
+  const index = indexGivings(records);
 
   for (const task of Object.values(records.tasks)) {
     const zone = zoneOf(records, task.householdId);
@@ -118,7 +119,7 @@ export function buildDay(records: Records, dayOffset: number, now: number): DayV
     }
     if (offersAsNeeded(task, today)) asNeeded.push(newAsNeededDose(task, UNRECORDED_SLOT, now));
   }
-  for (const record of settledOnDay(records, recorded, dayOffset, now)) {
+  for (const record of settledOnDay(records, dayOffset, now)) {
     if (!doses.has(record.id)) doses.set(record.id, doseOfRecord(record, now));
   }
 

@@ -2,7 +2,7 @@
 import { owningAction, standing, unsettledReports } from '../doses/actions';
 import { doseHeading, whoAndWhen } from '../doses/wording';
 import type { DoseAction, DoseRecord } from '../records/dose';
-import type { Records } from '../records/records';
+import { doseList, type Records } from '../records/records';
 import { wordsFor } from '../records/task';
 import { describeSupply, supplies } from '../stock/supply';
 import { DAY, toIso } from '../time/calendar';
@@ -50,7 +50,7 @@ function doseNotices(records: Records, dose: DoseRecord, userId: string, now: nu
 
 export function noticesFor(records: Records, userId: string, now: number): Notice[] {
   const since = toIso(now - NOTICE_LIFE);
-  const aboutDoses = Object.values(records.doseEvents)
+  const aboutDoses = doseList(records.doseEvents)
     .filter(({ actions }) => actions.length > 1 || actions[0]?.closeTo)
     .flatMap((dose) => doseNotices(records, dose, userId, now, since));
   const aboutStock = supplies(records, now)
