@@ -49,7 +49,7 @@ export type Tone = 'muted' | 'sky' | 'done' | 'attention' | 'danger';
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const corner = { field: 16, card: 20, summary: 28, pill: 999 } as const;
 export const size = { target: 44, field: 50, column: 720, tabBar: 64 } as const;
-export const pace = { quick: 120, gentle: 240 } as const;
+export const pace = { gentle: 240 } as const;
 
 export const lettering = {
   display: { fontSize: 32, lineHeight: 38, fontWeight: '600', letterSpacing: -0.5 },

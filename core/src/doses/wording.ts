@@ -3,7 +3,7 @@ import { describeAmount } from '../input/amount';
 import type { DoseRecord } from '../records/dose';
 import { nameOf, zoneOf, type Records } from '../records/records';
 import { wordsFor } from '../records/task';
-import { capitalise, describeDuration, describeMoment, plural } from '../time/wording';
+import { capitalise, describeDuration, describeBareMoment, describeMoment, plural } from '../time/wording';
 import type { Dose } from './dose';
 import type { Caution, Giving } from './givings';
 
@@ -29,7 +29,7 @@ export function describeOutcome(records: Records, dose: Dose, now: number): stri
   const { householdId, actedBy, actedAt, givenAt, snoozeUntil } = dose;
   if (!actedBy || !actedAt) return undefined;
   if (snoozeUntil) {
-    const until = describeMoment(snoozeUntil, zoneOf(records, householdId), now).replace(/^(at|on) /, '');
+    const until = describeBareMoment(snoozeUntil, zoneOf(records, householdId), now);
     return `Snoozed by ${nameOf(records, householdId, actedBy)} until ${until}`;
   }
   const verb = givenAt ? capitalise(wordsFor(records.tasks[dose.taskId]!).past) : 'Skipped';

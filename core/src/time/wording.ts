@@ -29,6 +29,10 @@ export function describeMoment(instant: number | string, zone: string, now: numb
   return `${NEAR_DAYS[day - today] ?? `on ${describeDay(dateOfDay(day), dateOfDay(today))}`} ${time}`;
 }
 
+/** The same with no leading "at" or "on", to follow "since" or "until". */
+export const describeBareMoment = (instant: number | string, zone: string, now: number): string =>
+  describeMoment(instant, zone, now).replace(/^(at|on) /, '');
+
 export function describeDuration(length: number): string {
   if (length >= 2 * DAY) return plural(Math.floor(length / DAY), 'day');
   if (length < MINUTE) return 'under a minute';

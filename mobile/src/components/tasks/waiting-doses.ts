@@ -1,5 +1,5 @@
 // Doses whose time has come. They are named before any dose that is still to come.
-import { buildDay, describeMoment, isOpen, zoneOf, type Dose } from '@pet-care/core';
+import { buildDay, describeBareMoment, isOpen, zoneOf, type Dose } from '@pet-care/core';
 import type { View } from '@/components/shell/use-device';
 
 /** Oldest first, as on Today. */
@@ -13,6 +13,6 @@ export function waitingDoses({ records, now }: View): Dose[] {
 
 /** "due since 08:00" or "overdue since Mon 4 Jan at 08:00" */
 export function describeWait({ records, now }: Pick<View, 'records' | 'now'>, dose: Dose): string {
-  const since = describeMoment(dose.scheduledAt, zoneOf(records, dose.householdId), now).replace(/^(at|on) /, '');
+  const since = describeBareMoment(dose.scheduledAt, zoneOf(records, dose.householdId), now);
   return `${dose.status === 'missed' ? 'overdue' : 'due'} since ${since}`;
 }

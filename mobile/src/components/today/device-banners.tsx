@@ -1,5 +1,5 @@
 // What is wrong with this device: its connection, its unsaved writes and its alarms.
-import { MINUTE, describeMoment, isShared, plural } from '@pet-care/core';
+import { MINUTE, describeBareMoment, describeMoment, isShared, plural } from '@pet-care/core';
 import type { ReactNode } from 'react';
 import { useDevice } from '@/components/shell/use-device';
 import { Banner } from '@/components/ui/banner';
@@ -21,9 +21,7 @@ export function SyncBanners({ deviceZone }: { deviceZone: string }): ReactNode {
       ? `${plural(unsent, 'change')} will be sent when the connection is back.`
       : 'What you record is kept and sent later.',
   ];
-  const since = syncedAt
-    ? `Not synced since ${describeMoment(syncedAt, deviceZone, now).replace(/^(at|on) /, '')}`
-    : 'Not synced yet';
+  const since = syncedAt ? `Not synced since ${describeBareMoment(syncedAt, deviceZone, now)}` : 'Not synced yet';
   return (
     <>
       {isStale && <Banner tone="attention" icon="cloudOff" title={since} message={advice.filter(Boolean).join(' ')} />}
