@@ -42,8 +42,8 @@ export default typescript.config(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 
-  layer(['core/src/**'], 'The core imports only zod and the time library.', [
-    { regex: '^(?!\\.|zod$|moment-timezone)' },
+  layer(['core/src/**'], 'The core imports only zod, the time library and the file-type library.', [
+    { regex: '^(?!\\.|zod$|moment-timezone|magic-bytes\\.js$)' },
     otherWorkspaces,
   ]),
   layer(['server/src/**'], 'Of the workspaces, the server imports only the core.', [{ regex: '^@/' }, otherWorkspaces]),

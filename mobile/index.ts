@@ -1,6 +1,7 @@
 // Builds the one engine and registers the background handlers. A lock-screen action may start the app here with no screen.
 import { alarms, onAlarmEvent } from '@/lib/alarms';
 import { newId, timeZone } from '@/lib/device';
+import { files } from '@/lib/files';
 import { createHttp } from '@/lib/http';
 import { claimSavedData, followLifecycle } from '@/lib/lifecycle';
 import { onReconnect } from '@/lib/network';
@@ -17,6 +18,7 @@ const engine = createEngine({
   storage,
   vault,
   http: createHttp(serverAddress),
+  files,
   alarms,
   push: createBackendPush(alarms),
   claimSavedData,

@@ -5,6 +5,7 @@ import { Refusal, notFound } from './refusal';
 
 const PERMISSIONS = {
   care: { roles: ['owner', 'member', 'sitter'], otherwise: '' },
+  record: { roles: ['owner', 'member'], otherwise: 'A sitter can confirm doses and log symptoms, but not this.' },
   restock: { roles: ['owner', 'member'], otherwise: "A sitter can't change stock." },
   manage: { roles: ['owner'], otherwise: "Only the household's owner can do this." },
 } satisfies Record<string, { roles: Role[]; otherwise: string }>;
@@ -23,5 +24,14 @@ export function authorise(records: Records, householdId: string, userId: string,
   }
 }
 
+/** The owner may correct anything, and others their own. */
+export const mayCorrect = (
+  records: Records,
+  householdId: string,
+  userId: string,
+  authorId: string,
+  permission: Permission,
+): boolean => may(records, householdId, userId, userId === authorId ? permission : 'manage');
+
 export const mayUndo = (records: Records, householdId: string, userId: string, authorId: string): boolean =>
-  userId === authorId || may(records, householdId, userId, 'manage');
+  mayCorrect(records, householdId, userId, authorId, 'care');

@@ -5,28 +5,13 @@ import { useDevice } from '@/components/shell/use-device';
 
 export { ErrorBoundary } from 'expo-router';
 
-const SIGNED_IN_ROUTES = [
-  '(tabs)',
-  'onboarding',
-  'medicines',
-  'pet/new',
-  'pet/[id]/index',
-  'pet/[id]/edit',
-  'task/new',
-  'task/[id]/index',
-  'task/[id]/edit',
-  'household/[id]',
-];
-
 export default function RootLayout(): ReactNode {
   const isSignedIn = useDevice(({ user, needsSignIn }) => !!user && !needsSignIn);
   return (
     <AppFrame>
       <Stack screenOptions={{ headerShown: false, title: 'Pet Care Reminder' }}>
         <Stack.Protected guard={isSignedIn}>
-          {SIGNED_IN_ROUTES.map((name) => (
-            <Stack.Screen key={name} name={name} />
-          ))}
+          <Stack.Screen name="(signed-in)" />
         </Stack.Protected>
         <Stack.Protected guard={!isSignedIn}>
           <Stack.Screen name="sign-in" />

@@ -2,6 +2,7 @@
 import helmet from '@fastify/helmet';
 import { HOUR } from '@pet-care/core';
 import Fastify, { type FastifyInstance } from 'fastify';
+import { accountRoutes } from './accounts/account-routes';
 import { createIdentityProvider } from './accounts/identity';
 import { signInRoutes, sessionRoutes } from './accounts/routes';
 import { authenticate, forgetExpiredSessions } from './accounts/sessions';
@@ -9,9 +10,12 @@ import { openDatabase } from './database/open';
 import { serveDemoIssuer } from './demo/issuer';
 import { addSampleHousehold } from './demo/sample-household';
 import { doseRoutes } from './doses/routes';
+import { entryRoutes } from './entries/routes';
 import { answerError, parseJsonBodies } from './errors';
 import { inviteRoutes } from './households/invites';
 import { householdRoutes } from './households/routes';
+import { mediaRoutes } from './media/routes';
+import { sweepMedia } from './media/sweep';
 import { medicationRoutes } from './medications/routes';
 import { petRoutes } from './pets/routes';
 import type { Services } from './services';
@@ -25,12 +29,15 @@ const MOST_BODY_BYTES = 64 * 1024;
 
 const SIGNED_IN_ROUTES = [
   sessionRoutes,
+  accountRoutes,
   householdRoutes,
   inviteRoutes,
   petRoutes,
   medicationRoutes,
   taskRoutes,
   doseRoutes,
+  entryRoutes,
+  mediaRoutes,
   syncRoutes,
 ];
 
@@ -80,11 +87,13 @@ export async function startServer(
   { webRoot, now = Date.now }: { webRoot?: string; now?: () => number } = {},
 ): Promise<RunningServer> {
   const database = await openDatabase(settings);
-  const services: Services = { ...database, now };
+  const services: Services = { ...database, settings, now };
   const app = await buildApp(settings, services, webRoot);
 
   const tidy = (): Promise<unknown> =>
-    Promise.all([forgetExpiredSessions(services), forgetOldReceipts(services)]).catch((error) => app.log.error(error));
+    Promise.all([forgetExpiredSessions(services), forgetOldReceipts(services), sweepMedia(services)]).catch((error) =>
+      app.log.error(error),
+    );
   const tidying = setInterval(tidy, HOUR);
   const close = async (): Promise<void> => {
     clearInterval(tidying);

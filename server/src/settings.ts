@@ -14,6 +14,7 @@ const isSafeIssuer = (issuer: string): boolean =>
   issuer.startsWith('https://') || (URL.canParse(issuer) && isLoopback(new URL(issuer).hostname));
 
 const PORT_MESSAGE = 'must be a number from 0 to 65535';
+const TRIAL_MESSAGE = 'must be a number of days from 0 to 36500';
 
 const environmentSchema = z.object({
   PORT: z.coerce.number(PORT_MESSAGE).int(PORT_MESSAGE).min(0, PORT_MESSAGE).max(65535, PORT_MESSAGE).default(8080),
@@ -25,6 +26,7 @@ const environmentSchema = z.object({
     .optional(),
   GOOGLE_CLIENT_IDS: z.string().optional(),
   OIDC_ISSUER: z.url('must be a URL').refine(isSafeIssuer, 'must use HTTPS, except on loopback').optional(),
+  TRIAL_DAYS: z.coerce.number(TRIAL_MESSAGE).min(0, TRIAL_MESSAGE).max(36_500, TRIAL_MESSAGE).default(7),
   ENCRYPTION_KEY: z.string().min(32, 'must be at least 32 characters. Try: openssl rand -base64 32').optional(),
 });
 
@@ -34,6 +36,7 @@ export interface Settings {
   dataDir: string;
   databaseUrl?: string;
   encryptionKey?: string;
+  trialDays: number;
   signIn: 'demo' | { issuer: string; clientIds: string[] };
 }
 
@@ -42,7 +45,7 @@ export function readSettings(environment: NodeJS.ProcessEnv, allowDemo: boolean)
   const given = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
   const { data, error } = environmentSchema.safeParse(Object.fromEntries(given));
   if (error) throw new SetupError(error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`).join('\n'));
-  const common = { port: data.PORT, host: data.HOST, encryptionKey: data.ENCRYPTION_KEY };
+  const common = { port: data.PORT, host: data.HOST, encryptionKey: data.ENCRYPTION_KEY, trialDays: data.TRIAL_DAYS };
 
   if (allowDemo && !data.GOOGLE_CLIENT_IDS && !data.OIDC_ISSUER && !data.DATABASE_URL) {
     if (!isLoopback(data.HOST)) {

@@ -10,7 +10,26 @@ async function routesOf({ ann, ben, household, pet, medication, task, dosesOn })
   const actionId = randomUUID();
   await ann.post(`${dose}/taken`, { actionId });
   const newTask = { petId: pet.id, type: 'meal', title: 'Meal', repeat: 'daily', times: ['07:00'], startDate: TODAY };
+  const at = `${TODAY}T00:00:00Z`;
+  const entries = {
+    weights: { grams: 4200, measuredAt: at },
+    symptoms: { type: 'pain', severity: 1, occurredAt: at },
+    documents: { category: 'lab', title: 'Blood', mimeType: 'application/pdf', sizeBytes: 9, storageKey: randomUUID() },
+    appointments: { type: 'vet', title: 'Check', startsAt: at },
+  };
+  const entryRoutes = [];
+  for (const [table, fields] of Object.entries(entries)) {
+    const body = { petId: pet.id, ...fields };
+    const path = `/${table}/${(await ann.post(`/${table}`, body)).id}`;
+    entryRoutes.push(
+      [table === 'symptoms' ? 'sitter' : 'member', 'POST', `/${table}`, body],
+      ['sitter', 'GET', path],
+      ['owner', 'PATCH', path, fields],
+      ['owner', 'DELETE', path],
+    );
+  }
   return [
+    ...entryRoutes,
     ['sitter', 'GET', `/pets/${pet.id}`],
     ['sitter', 'GET', `/medications/${medication.id}`],
     ['sitter', 'GET', `/tasks/${task.id}`],

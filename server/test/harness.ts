@@ -64,12 +64,25 @@ export function clientFor(url, token) {
 }
 
 /** The clock is the real one until `setClock` stops it at an instant. */
-export async function startTestServer({ database = 'SQLite', webRoot = undefined } = {}) {
+export async function startTestServer({
+  database = 'SQLite',
+  webRoot = undefined,
+  trialDays = 36_500,
+  ...otherSettings
+} = {}) {
   const { google, idToken } = await startGoogle();
   const postgres = database === 'PostgreSQL' ? await newPostgresDatabase() : undefined;
   const dataDir = mkdtempSync(path.join(tmpdir(), 'pet-care-'));
   const signIn = { issuer: google.issuer.url, clientIds: [CLIENT_ID] };
-  const settings = { port: 0, host: '127.0.0.1', dataDir, databaseUrl: postgres?.url, signIn };
+  const settings = {
+    port: 0,
+    host: '127.0.0.1',
+    dataDir,
+    databaseUrl: postgres?.url,
+    signIn,
+    trialDays,
+    ...otherSettings,
+  };
   let stoppedAt;
   const now = () => stoppedAt ?? Date.now();
   const running = await startServer(settings, { now, webRoot });

@@ -45,7 +45,7 @@ onEachDatabase((server) => {
 test('a missing key stops the server, and no new one is made', async () => {
   const dataDir = mkdtempSync(path.join(tmpdir(), 'pet-care-'));
   onTestFinished(() => rmSync(dataDir, { recursive: true }));
-  const settings = { port: 0, host: '127.0.0.1', dataDir, signIn: 'demo' };
+  const settings = { port: 0, host: '127.0.0.1', dataDir, trialDays: 7, signIn: 'demo' };
   await (await startServer(settings)).close();
   rmSync(path.join(dataDir, 'encryption.key'));
   await expect(startServer(settings)).rejects.toThrow('its key is missing');

@@ -1,14 +1,21 @@
 // Every write that can wait in a device's queue: its route, its input and its rule.
 // The app's optimistic update and the server's decision both go through `decide`.
 import { z } from 'zod';
+import { newAppointmentInput, appointmentEditInput } from '../records/appointment';
+import { newDocumentInput, documentEditInput } from '../records/document';
 import { settleInput, skipInput, snoozeInput, takenInput, undoInput } from '../records/dose';
 import { householdEditInput, newHouseholdInput } from '../records/household';
 import { medicationEditInput, newMedicationInput, refillInput } from '../records/medication';
 import { newPetInput, petEditInput } from '../records/pet';
-import { withRecords, withoutPets, type Records } from '../records/records';
+import { withRecords, withoutEntries, withoutPets, type Records } from '../records/records';
+import { newSymptomInput, symptomEditInput } from '../records/symptom';
 import { newTaskInput, taskEditInput } from '../records/task';
+import { newWeightInput, weightEditInput } from '../records/weight';
+import { appointmentRules } from './appointments';
 import type { Changes, Situation } from './decision';
+import { documentRules } from './documents';
 import { reportDose, settleReport, skipDose, snoozeDose, takeDose, undoDoseAction } from './doses';
+import { symptomRules, weightRules } from './health';
 import { createHousehold, editHousehold } from './households';
 import { createMedication, deleteMedication, editMedication, refillMedication } from './medications';
 import { createPet, deletePet, editPet } from './pets';
@@ -51,6 +58,18 @@ export const COMMANDS = {
   snoozeDose: command('POST', '/dose-events/:id/snooze', snoozeInput, snoozeDose),
   undoDoseAction: command('POST', '/dose-events/:id/undo', undoInput, undoDoseAction),
   settleReport: command('POST', '/dose-events/:id/settle', settleInput, settleReport),
+  createWeight: command('POST', '/weights', newWeightInput, weightRules.create),
+  editWeight: command('PATCH', '/weights/:id', weightEditInput, weightRules.edit),
+  deleteWeight: command('DELETE', '/weights/:id', nothing, weightRules.remove),
+  createSymptom: command('POST', '/symptoms', newSymptomInput, symptomRules.create),
+  editSymptom: command('PATCH', '/symptoms/:id', symptomEditInput, symptomRules.edit),
+  deleteSymptom: command('DELETE', '/symptoms/:id', nothing, symptomRules.remove),
+  createDocument: command('POST', '/documents', newDocumentInput, documentRules.create),
+  editDocument: command('PATCH', '/documents/:id', documentEditInput, documentRules.edit),
+  deleteDocument: command('DELETE', '/documents/:id', nothing, documentRules.remove),
+  createAppointment: command('POST', '/appointments', newAppointmentInput, appointmentRules.create),
+  editAppointment: command('PATCH', '/appointments/:id', appointmentEditInput, appointmentRules.edit),
+  deleteAppointment: command('DELETE', '/appointments/:id', nothing, appointmentRules.remove),
 };
 
 export type CommandName = keyof typeof COMMANDS;
@@ -65,4 +84,4 @@ export function decide(situation: Situation, { name, id, body }: Command): Chang
 }
 
 export const withChanges = (records: Records, changes: Changes): Records =>
-  withoutPets(withRecords(records, changes), changes.deletedPetIds ?? []);
+  withoutEntries(withoutPets(withRecords(records, changes), changes.deletedPetIds ?? []), changes.deletedEntries ?? []);

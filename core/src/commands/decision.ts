@@ -1,4 +1,5 @@
 // What every command is decided from, and what it yields.
+import type { EntryName } from '../records/entry';
 import type { StockChange } from '../records/medication';
 import type { RecordLists, Records, Table } from '../records/records';
 import { notFound } from '../refusal';
@@ -15,9 +16,18 @@ export interface Situation {
 export interface Changes extends Partial<RecordLists> {
   stockChanges?: StockChange[];
   deletedPetIds?: string[];
+  deletedEntries?: EntryName[];
 }
 
-const SUBJECTS = { pets: 'pet', medications: 'medicine', tasks: 'task' } satisfies Partial<Record<Table, string>>;
+const SUBJECTS = {
+  pets: 'pet',
+  medications: 'medicine',
+  tasks: 'task',
+  weights: 'weight',
+  symptoms: 'symptom',
+  documents: 'document',
+  appointments: 'appointment',
+} satisfies Partial<Record<Table, string>>;
 
 /** A record that isn't deleted, and that the actor may touch in this way. */
 export function subject<Name extends keyof typeof SUBJECTS>(

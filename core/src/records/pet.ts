@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import * as field from '../input/fields';
-import { KINDS, SPECIES } from './species';
+import { KINDS, SPECIES } from '../species';
 
 export const SEXES = ['female', 'male', 'unknown'] as const;
 
@@ -10,10 +10,18 @@ export const petSchema = z.object({
   name: z.string(),
   species: z.enum(SPECIES),
   kind: z.string().nullable(),
+  /** What the owner calls an animal that no kind fits. */
+  kindName: z.string().nullable().default(null),
+  /** How many animals a tank or a flock has. */
+  groupSize: z.number().nullable().default(null),
   breed: z.string().nullable(),
   birthDate: z.string().nullable(),
+  birthDateIsApproximate: z.boolean().default(false),
   sex: z.enum(SEXES).nullable(),
   microchipId: z.string().nullable(),
+  legBand: z.string().nullable().default(null),
+  tattoo: z.string().nullable().default(null),
+  photoKey: z.string().nullable().default(null),
   allergies: z.array(z.string()),
   notes: z.string().nullable(),
   archived: z.boolean(),
@@ -24,10 +32,16 @@ export const petFields = {
   name: field.text(80, "Enter the pet's name."),
   species: field.oneOf(SPECIES),
   kind: field.orNone(field.oneOf(KINDS)),
+  kindName: field.orNone(field.text(40)),
+  groupSize: field.orNone(field.wholeNumber(2, 9999)),
   breed: field.orNone(field.text(80)),
   birthDate: field.orNone(field.date),
+  birthDateIsApproximate: field.flag,
   sex: field.orNone(field.oneOf(SEXES)),
   microchipId: field.orNone(field.text(40)),
+  legBand: field.orNone(field.text(40)),
+  tattoo: field.orNone(field.text(40)),
+  photoKey: field.orNone(field.id),
   allergies: z.array(field.text(80), 'Must be a list.').max(50, 'List at most 50 allergies.'),
   notes: field.orNone(field.text(4000)),
   archived: field.flag,
@@ -42,10 +56,16 @@ export const petEditInput = field.changesTo(petFields);
 export const PET_DEFAULTS = {
   species: 'other',
   kind: null,
+  kindName: null,
+  groupSize: null,
   breed: null,
   birthDate: null,
+  birthDateIsApproximate: false,
   sex: null,
   microchipId: null,
+  legBand: null,
+  tattoo: null,
+  photoKey: null,
   allergies: [],
   notes: null,
   archived: false,

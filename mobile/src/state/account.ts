@@ -14,6 +14,7 @@ export interface Account {
   load(): Promise<void>;
   signIn(idToken: string, nonce?: string): Promise<void>;
   signOut(): Promise<void>;
+  delete(): Promise<void>;
 }
 
 export function createAccount(device: Device, backend: Backend, onLost: () => void): Account {
@@ -59,6 +60,11 @@ export function createAccount(device: Device, backend: Backend, onLost: () => vo
         await saveUser(ports.storage, user);
         await become(user);
       });
+    },
+
+    async delete() {
+      await backend.call({ method: 'DELETE', path: '/account' }, z.unknown());
+      await this.signOut();
     },
 
     async signOut() {

@@ -1,22 +1,9 @@
 // One device's state, and what the engine's parts share.
-import { emptyRecords, type Command, type Records, type User } from '@pet-care/core';
+import { emptyRecords, preferencesSchema, type Preferences, type Records, type User } from '@pet-care/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AlarmAccess, Message, Ports } from './ports';
+import type { QueuedWrite } from './queued-write';
 import { oneAtATime } from './turns';
-
-export interface QueuedWrite {
-  id: string;
-  order: number;
-  idempotencyKey: string;
-  householdId: string;
-  madeAt: number;
-  label: string;
-  command: Command;
-  /** The server has it, and the local copy doesn't yet. Not saved: after a restart it is sent again, harmlessly. */
-  accepted?: boolean;
-  /** Why the server turned it down for good. */
-  refusal?: string;
-}
 
 /** What is saved for one user. */
 export interface UserData {
@@ -28,6 +15,7 @@ export interface UserData {
   refused: QueuedWrite[];
   announcedNotices: string[];
   dismissedNotices: string[];
+  preferences: Preferences;
 }
 
 export interface DeviceState extends UserData {
@@ -64,6 +52,7 @@ export const emptyUserData = (): UserData => ({
   refused: [],
   announcedNotices: [],
   dismissedNotices: [],
+  preferences: preferencesSchema.parse({}),
 });
 
 export function createDevice(ports: Ports): Device {

@@ -1,5 +1,5 @@
 // One device's engine. It is plain TypeScript behind ports, so it runs with no screen and several run in one test.
-import { MINUTE, MISSED_AFTER, settlingAction, toIso, type Command } from '@pet-care/core';
+import { MINUTE, MISSED_AFTER, settlingAction, toIso, type Command, type Preferences } from '@pet-care/core';
 import type { StoreApi } from 'zustand/vanilla';
 import { createAccount } from './account';
 import { handleAlarmEvent } from './alarm-events';
@@ -7,10 +7,11 @@ import { createAlarmKeeper } from './alarm-keeper';
 import { createBackend } from './backend';
 import { activeUser, createDevice, type DeviceState } from './device';
 import { createDoseActions, type DoseActions } from './dose-actions';
+import { createFiles, type Files } from './files';
 import { createOnlineCalls, type OnlineCalls } from './online-calls';
 import type { AlarmEvent, Ports } from './ports';
 import { createQueue } from './queue';
-import { saveNotices } from './saved-data';
+import { saveNotices, savePreferences } from './saved-data';
 import { createSync } from './sync';
 
 /** Long enough for the screen to draw a change before the alarms are planned again. */
@@ -24,6 +25,7 @@ export interface Engine {
   store: StoreApi<DeviceState>;
   doses: DoseActions;
   online: OnlineCalls;
+  files: Files;
   newId(): string;
   timeZone(): string;
   /** Saves a write, shows it and starts sending it. An edit is stamped with the time. */
@@ -37,8 +39,12 @@ export interface Engine {
   onAlarmEvent(event: AlarmEvent): Promise<void>;
   signIn(idToken: string, nonce?: string): Promise<void>;
   signOut(): Promise<void>;
+  /** Needs a connection. Afterwards the device is as after signing out. */
+  deleteAccount(): Promise<void>;
   readClock(): void;
   requestAlarmAccess(): Promise<void>;
+  /** Saves this device's own choices. */
+  prefer(change: (before: Preferences) => Partial<Preferences>): Promise<void>;
   dismissNotice(id: string): Promise<void>;
   discardRefused(id: string): Promise<void>;
 }
@@ -109,6 +115,7 @@ export function createEngine(ports: Ports): Engine {
     store,
     doses: createDoseActions(device, submitAndSend),
     online: createOnlineCalls(backend, queue.flush, sync),
+    files: createFiles(device, backend, queue, sendQueue),
     newId: ports.newId,
     timeZone: ports.timeZone,
     submit: (command) => submitAndSend(() => stamped(command)),
@@ -149,12 +156,25 @@ export function createEngine(ports: Ports): Engine {
       await keeper.match();
     },
 
+    async deleteAccount() {
+      await account.delete();
+      await keeper.match();
+    },
+
     readClock: () => store.setState({ now: ports.now() }),
 
     async requestAlarmAccess() {
       await ports.alarms.requestAccess();
       await keeper.match();
     },
+
+    prefer: (change) =>
+      device.inTurn(async () => {
+        const { preferences: before } = store.getState();
+        const preferences = { ...before, ...change(before) };
+        await savePreferences(ports.storage, activeUser(device)!.id, preferences);
+        store.setState({ preferences });
+      }),
 
     dismissNotice: (id) =>
       device.inTurn(async () => {

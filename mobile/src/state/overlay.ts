@@ -1,6 +1,6 @@
 // Lays queued writes over the synced records, by the same rules that the server will apply.
 import { Refusal, decide, withChanges, type Command, type Records, type User } from '@pet-care/core';
-import type { QueuedWrite } from './device';
+import type { QueuedWrite } from './queued-write';
 
 export function withCommand(records: Records, actor: User, command: Command, now: number): Records {
   // A Taken that loses the race is sent again as a second report, so it shows as one from the start.

@@ -1,5 +1,10 @@
 // What the engine needs from a device. `lib/` has one adapter for each.
 import type { Alarm, SyncPage } from '@pet-care/core';
+import type { FileStore } from './file-port';
+import type { Http } from './http-port';
+
+export type * from './file-port';
+export type * from './http-port';
 
 export interface Storage {
   keys(): Promise<readonly string[]>;
@@ -14,18 +19,6 @@ export interface Vault {
   write(secret: string): Promise<void>;
   clear(): Promise<void>;
 }
-
-export interface HttpRequest {
-  method: 'GET' | 'POST' | 'PATCH' | 'DELETE';
-  path: string;
-  body?: object;
-  headers?: Record<string, string>;
-  timeout?: number;
-  signal?: AbortSignal;
-}
-
-/** Resolves with any answer, and rejects when none came. */
-export type Http = (request: HttpRequest) => Promise<{ status: number; body: unknown }>;
 
 /** `inexact`: alarms show, but the system may delay them. */
 export type AlarmAccess = 'granted' | 'unasked' | 'blocked' | 'inexact';
@@ -74,6 +67,7 @@ export interface Ports {
   storage: Storage;
   vault: Vault;
   http: Http;
+  files: FileStore;
   alarms: AlarmSystem;
   push: PushService;
   /** Resolves once this copy of the app owns the saved data. Another browser tab may take it away. */

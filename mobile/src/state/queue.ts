@@ -2,7 +2,8 @@
 import { COMMANDS, Refusal, doseHeading, parseInput, type Command, type User } from '@pet-care/core';
 import { z } from 'zod';
 import type { Backend } from './backend';
-import { activeUser, tell, type Device, type QueuedWrite } from './device';
+import { activeUser, tell, type Device } from './device';
+import type { QueuedWrite } from './queued-write';
 import { withCommand, withQueue } from './overlay';
 import { forgetWrites, saveWrite } from './saved-data';
 import { coalesced } from './turns';

@@ -2,19 +2,22 @@
 import {
   COMMANDS,
   TABLES,
+  preferencesSchema,
   recordListsSchema,
   userSchema,
   withRecords,
   withoutOrphans,
   type Command,
   type CommandName,
+  type Preferences,
   type RecordLists,
   type Records,
   type Table,
   type User,
 } from '@pet-care/core';
 import { z } from 'zod';
-import { emptyUserData, type QueuedWrite, type UserData } from './device';
+import { emptyUserData, type UserData } from './device';
+import type { QueuedWrite } from './queued-write';
 import type { Storage } from './ports';
 
 const FORMAT = 'v1';
@@ -73,6 +76,8 @@ export async function loadUserData(storage: Storage, userId: string): Promise<Us
     } else if (kind === 'write') {
       const write = parse(writeSchema, text);
       if (write) (write.refusal ? data.refused : data.queue).push(write);
+    } else if (kind === 'preferences') {
+      data.preferences = parse(preferencesSchema, text) ?? data.preferences;
     } else {
       Object.assign(data, kind === 'position' ? parse(positionSchema, text) : parse(noticesSchema, text));
     }
@@ -131,6 +136,9 @@ export const saveNotices = (
   { announcedNotices, dismissedNotices }: UserData,
 ): Promise<void> =>
   storage.write([[keyFor(userId, 'notices'), JSON.stringify({ announcedNotices, dismissedNotices })]]);
+
+export const savePreferences = (storage: Storage, userId: string, preferences: Preferences): Promise<void> =>
+  storage.write([[keyFor(userId, 'preferences'), JSON.stringify(preferences)]]);
 
 /** Unsent writes stay, to go out when their author signs in again. */
 export async function forgetCopy(storage: Storage, userId: string): Promise<void> {

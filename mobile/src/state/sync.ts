@@ -1,16 +1,18 @@
 // Brings the local copy up to date with the server.
 import {
   Refusal,
-  filterTable,
   syncPageSchema,
   withRecords,
+  withoutEntries,
   withoutOldDoses,
   withoutOrphans,
+  withoutPets,
   type Records,
   type SyncPage,
 } from '@pet-care/core';
 import type { Backend } from './backend';
-import { activeUser, type Device, type QueuedWrite } from './device';
+import { activeUser, type Device } from './device';
+import type { QueuedWrite } from './queued-write';
 import { withQueue } from './overlay';
 import type { ChangeFeed, RemoteEvent } from './ports';
 import { forgetWrites, saveCopy } from './saved-data';
@@ -28,23 +30,24 @@ export interface Sync {
 function withPages(before: Records, pages: SyncPage[], now: number): Records {
   let records = before;
   for (const page of pages) {
-    if (page.restarted.length > 0) {
-      const keep = ({ householdId }: { householdId: string }): boolean => !page.restarted.includes(householdId);
-      const { pets, medications, tasks, doseEvents } = records;
-      records = {
-        ...records,
-        pets: filterTable(pets, keep),
-        medications: filterTable(medications, keep),
-        tasks: filterTable(tasks, keep),
-        doseEvents: filterTable(doseEvents, keep),
-      };
-    }
-    // Every page has all the households and memberships.
-    records = withRecords({ ...records, households: {}, memberships: {} }, page);
-    records = { ...records, pets: filterTable(records.pets, ({ id }) => !page.deletedPetIds.includes(id)) };
+    records = withoutPets(
+      records,
+      Object.values(records.pets)
+        .filter(({ id, householdId }) => page.restarted.includes(householdId) || page.deletedPetIds.includes(id))
+        .map(({ id }) => id),
+    );
+    // Every page has all the households, memberships and entitlements.
+    records = withRecords({ ...records, households: {}, memberships: {}, entitlements: {} }, page);
+    records = withoutEntries(records, page.deletedEntries);
   }
   return withoutOldDoses(withoutOrphans(records), now);
 }
+
+/** An expired household's changes are held back, so its pages cover no write. */
+const isHeld =
+  (householdId: string) =>
+  (page: SyncPage): boolean =>
+    page.entitlements.some(({ id, status }) => id === householdId && status === 'expired');
 
 export function createSync(device: Device, backend: Backend): Sync {
   const { ports, store } = device;
@@ -100,24 +103,22 @@ export function createSync(device: Device, backend: Backend): Sync {
     });
 
   const pull = coalesced(async () => {
+    let isBackfilling = false;
     for (let user = activeUser(device); user; user = activeUser(device)) {
       const { cursor: since, queue } = store.getState();
       const pages: SyncPage[] = [];
+      // Today is shown as soon as it is whole. The older entries of a first sync go in together afterwards.
+      const isEnough = ({ isCurrent, hasMore }: SyncPage): boolean => !hasMore || (isCurrent && !isBackfilling);
       try {
         do pages.push(await fetchPage(pages.at(-1)?.cursor ?? since));
-        while (pages.at(-1)!.hasMore);
+        while (!isEnough(pages.at(-1)!));
       } catch {
         return false;
       }
-      if (
-        await commit(
-          user.id,
-          since,
-          pages,
-          queue.filter((write) => write.accepted),
-        )
-      )
-        return true;
+      const covered = queue.filter(({ accepted, householdId }) => accepted && !pages.some(isHeld(householdId)));
+      if (!(await commit(user.id, since, pages, covered))) continue;
+      if (!pages.at(-1)!.hasMore) return true;
+      isBackfilling = true;
     }
     return false;
   });

@@ -20,6 +20,18 @@ const VERBS: Record<CommandName, string> = {
   snoozeDose: 'Snooze',
   undoDoseAction: 'Undo',
   settleReport: 'Settle',
+  createWeight: 'Add',
+  editWeight: 'Change',
+  deleteWeight: 'Delete',
+  createSymptom: 'Add',
+  editSymptom: 'Change',
+  deleteSymptom: 'Delete',
+  createDocument: 'Add',
+  editDocument: 'Change',
+  deleteDocument: 'Delete',
+  createAppointment: 'Add',
+  editAppointment: 'Change',
+  deleteAppointment: 'Delete',
 };
 
 export function describeWrite(
@@ -30,14 +42,21 @@ export function describeWrite(
     householdId,
     label: `${VERBS[name]} “${subject}”`,
   });
-  const [dose, task, named, household] = [
+  const [dose, titled, named, household] = [
     records.doseEvents[id],
-    records.tasks[id],
+    records.tasks[id] ?? records.documents[id] ?? records.appointments[id],
     records.pets[id] ?? records.medications[id],
     records.households[id],
   ];
   if (dose) return described(dose.householdId, doseHeading(records, dose));
-  if (task) return described(task.householdId, task.title);
+  if (titled) return described(titled.householdId, titled.title);
+  const entry = records.weights[id] ?? records.symptoms[id];
+  if (entry) {
+    return described(
+      entry.householdId,
+      `${records.pets[entry.petId]?.name}: ${'grams' in entry ? 'weight' : 'symptom'}`,
+    );
+  }
   if (named) return described(named.householdId, named.name);
   return household && described(id, household.name);
 }

@@ -18,14 +18,21 @@ const tokenHashOf = (request: FastifyRequest): string =>
   hash('sha256', /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
 
 export async function openSession(
-  { db, cipher, now }: Services,
+  { db, cipher, settings, now }: Services,
   identity: Identity,
 ): Promise<{ token: string; user: User }> {
   const { issuer, subject, email, displayName } = identity;
   const profile = { email: cipher.seal(email), displayName: cipher.seal(displayName) };
   const { id, createdAt } = await db
     .insertInto('users')
-    .values({ id: randomUUID(), issuer, subject, createdAt: toIso(now()), ...profile })
+    .values({
+      id: randomUUID(),
+      issuer,
+      subject,
+      createdAt: toIso(now()),
+      trialEndsAt: toIso(now() + settings.trialDays * DAY),
+      ...profile,
+    })
     .onConflict((conflict) => conflict.columns(['issuer', 'subject']).doUpdateSet(profile))
     .returning(['id', 'createdAt'])
     .executeTakeFirstOrThrow();

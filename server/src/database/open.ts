@@ -9,11 +9,9 @@ import type { Services } from '../services';
 import { SetupError, type Settings } from '../settings';
 import { loadCipher } from './key';
 import { settleMeta } from './meta';
-import * as careLoop from './migrations/0001-care-loop';
+import { MIGRATIONS } from './migrations';
 import type { Tables } from './tables';
 import { wakeupsInProcess, wakeupsThroughPostgres } from './wakeups';
-
-const MIGRATIONS = { '0001-care-loop': careLoop };
 
 /** SQLite can roll back schema changes, though Kysely's adapter says otherwise. */
 class AtomicSqliteAdapter extends SqliteAdapter {
@@ -43,7 +41,9 @@ async function migrate(db: Kysely<Tables>): Promise<void> {
   if (error) throw new SetupError(`The database could not be opened and brought up to date: ${String(error)}`);
 }
 
-export async function openDatabase(settings: Settings): Promise<Omit<Services, 'now'> & { close(): Promise<void> }> {
+export async function openDatabase(
+  settings: Settings,
+): Promise<Omit<Services, 'now' | 'settings'> & { close(): Promise<void> }> {
   const { dataDir, databaseUrl } = settings;
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const dialect = databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(dataDir);

@@ -1,10 +1,11 @@
 // Query parts that the subjects share.
+import type { EntryTable } from '@pet-care/core';
 import type { Expression, ExpressionBuilder, Insertable, Kysely, SqlBool } from 'kysely';
 import type { Tables } from './tables';
 
 export type Filter<Table extends keyof Tables> = (where: ExpressionBuilder<Tables, Table>) => Expression<SqlBool>;
 
-type KeyedById = 'households' | 'pets' | 'medications' | 'tasks' | 'doses';
+type KeyedById = 'households' | 'pets' | 'medications' | 'tasks' | 'doses' | EntryTable;
 
 export async function upsert<Table extends KeyedById>(
   db: Kysely<Tables>,

@@ -1,6 +1,7 @@
 // The tables' columns. Instants are ISO text, flags are 0 or 1, and amounts are whole thousandths.
-import type { DoseAction, Pet, Role, StockChange, TaskType, Verdict } from '@pet-care/core';
+import type { DoseAction, Entry, EntryTable, Pet, Role, StockChange, TaskType, Verdict } from '@pet-care/core';
 import type { Generated } from 'kysely';
+import type { MediaTables } from '../media/tables';
 import type { Sealed } from './cipher';
 
 /** A row that `/sync` sends. `change` is its household's counter at the row's last write. */
@@ -10,7 +11,12 @@ interface Synced {
   change: number;
 }
 
-export interface Tables {
+/** An entry's row has the record's own fields. `Text` names those that are stored sealed. */
+type EntryRow<Table extends EntryTable, Text extends keyof Entry<Table>> = Synced &
+  Omit<Entry<Table>, Text | 'photoKeys'> &
+  Record<Text, Sealed | null>;
+
+export interface Tables extends MediaTables {
   meta: { key: string; value: string };
   users: {
     id: string;
@@ -19,6 +25,8 @@ export interface Tables {
     email: Sealed;
     displayName: Sealed;
     createdAt: string;
+    trialEndsAt: string;
+    subscribedUntil: string | null;
     inviteGuesses: Generated<number>;
     inviteGuessesSince: Generated<string>;
   };
@@ -27,8 +35,12 @@ export interface Tables {
   invites: { householdId: string; code: string; role: Role; expiresAt: string };
   memberships: { householdId: string; userId: string; role: Role; joinedAt: string; leftAt: string | null };
   pets: Synced &
-    Pick<Pet, 'species' | 'kind' | 'birthDate' | 'sex'> & {
+    Pick<Pet, 'species' | 'kind' | 'groupSize' | 'birthDate' | 'sex' | 'photoKey'> & {
       name: Sealed;
+      kindName: Sealed | null;
+      birthDateIsApproximate: number;
+      legBand: Sealed | null;
+      tattoo: Sealed | null;
       breed: Sealed | null;
       microchipId: Sealed | null;
       allergies: Sealed;
@@ -36,6 +48,11 @@ export interface Tables {
       archived: number;
     };
   deletedPets: Synced;
+  weights: EntryRow<'weights', 'note'>;
+  symptoms: EntryRow<'symptoms', 'note'> & { photoKeys: string };
+  documents: EntryRow<'documents', 'title'>;
+  appointments: EntryRow<'appointments', 'title' | 'clinic' | 'notes'>;
+  deletedEntries: Synced & { entryTable: EntryTable };
   medications: Synced & {
     petId: string;
     name: Sealed;

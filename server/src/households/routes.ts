@@ -58,6 +58,7 @@ export function householdRoutes(app: FastifyInstance, services: Services): void 
         if (!isLeaving) await db.deleteFrom('invites').where('householdId', '=', householdId).execute();
         return ended;
       },
+      { evenIfExpired: true },
     ),
   );
 }

@@ -1,4 +1,12 @@
-import { emptyRecords, membershipId, withRecords, type Household, type Membership, type Records } from '@pet-care/core';
+import {
+  emptyRecords,
+  membershipId,
+  withRecords,
+  type Entitlement,
+  type Household,
+  type Membership,
+  type Records,
+} from '@pet-care/core';
 import { upsert } from '../database/queries';
 import type { Store } from '../services';
 import type { Write } from '../writes/transaction';
@@ -35,12 +43,18 @@ export async function loadHousehold(store: Store, id: string): Promise<Records> 
   });
 }
 
-/** The households that a user is in now, each with its change counter. */
-export function countersOf({ db }: Store, userId: string): Promise<{ id: string; change: number }[]> {
+export interface Counter extends Omit<Entitlement, 'status'> {
+  id: string;
+  change: number;
+}
+
+/** The households that a user is in now, each with its change counter and the dates of its owner's entitlement. */
+export function countersOf({ db }: Store, userId: string): Promise<Counter[]> {
   return db
     .selectFrom('memberships')
     .innerJoin('households', 'households.id', 'memberships.householdId')
-    .select(['households.id', 'households.change'])
+    .innerJoin('users', 'users.id', 'households.ownerId')
+    .select(['households.id', 'households.change', 'trialEndsAt', 'subscribedUntil as expiresAt'])
     .where('userId', '=', userId)
     .where('leftAt', 'is', null)
     .orderBy('joinedAt')

@@ -1,5 +1,5 @@
 // A pet with its medications and tasks is the unit that most requests work on.
-import { authorise, notFound, withRecords, type Records } from '@pet-care/core';
+import { authorise, notFound, withRecords, type EntryTable, type Records } from '@pet-care/core';
 import type { FastifyRequest } from 'fastify';
 import { loadHousehold } from '../households/store';
 import { readMedications } from '../medications/store';
@@ -10,7 +10,7 @@ import { readPets } from './store';
 
 type PetTable = 'pets' | 'medications' | 'tasks';
 
-export async function locate({ db }: Store, table: PetTable, id: string): Promise<Required<Place>> {
+export async function locate({ db }: Store, table: PetTable | EntryTable, id: string): Promise<Required<Place>> {
   const place = await db
     .selectFrom(table)
     .select(['householdId', table === 'pets' ? 'id as petId' : 'petId'])

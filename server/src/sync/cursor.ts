@@ -9,8 +9,19 @@ const counter = z
 
 const cursorSchema = z.object({
   epoch: z.string(),
-  /** `reached` is the last change sent. Up to `firstSeen`, old doses are left out. */
-  households: z.record(z.string(), z.object({ reached: counter, firstSeen: counter })),
+  households: z.record(
+    z.string(),
+    z.object({
+      /** The last change sent. */
+      reached: counter,
+      /** Up to here, old doses are left out, and old entries follow after everything else. */
+      firstSeen: counter,
+      /** The last change whose old entries were sent. */
+      backfilled: counter.default(0),
+      /** While the household is expired, its counter. It makes a change of members a change of cursor. */
+      heldAt: counter.optional(),
+    }),
+  ),
 });
 export type Cursor = z.output<typeof cursorSchema>;
 export type Position = Cursor['households'][string];

@@ -1,9 +1,19 @@
 // One page of what has changed for a user since a cursor.
-import { KEPT_PER_TASK, keptSince, type SyncPage } from '@pet-care/core';
-import { sql, type Kysely } from 'kysely';
+import {
+  ENTRY_TABLES,
+  KEPT_PER_TASK,
+  TABLES,
+  entitlementAt,
+  keptSince,
+  type EntryTable,
+  type RecordLists,
+  type SyncPage,
+} from '@pet-care/core';
+import { sql, type Expression, type Kysely, type SqlBool } from 'kysely';
 import type { Filter } from '../database/queries';
 import type { Tables } from '../database/tables';
 import { readDoses } from '../doses/store';
+import { readEntries } from '../entries/store';
 import { countersOf, readHouseholds, readMemberships } from '../households/store';
 import { readMedications } from '../medications/store';
 import { readPets } from '../pets/store';
@@ -11,7 +21,8 @@ import type { Services, Store } from '../services';
 import { readTasks } from '../tasks/store';
 import { writeCursor, type Cursor, type Position } from './cursor';
 
-const DOSES_PER_PAGE = 1000;
+const ROWS_PER_TABLE = 1000;
+const HISTORY_TABLES = ['weights', 'symptoms', 'documents'] as const;
 /** A device has one write in flight for a household, so it needs to hear of only the latest few. */
 const APPLIED_WRITES_SENT = 50;
 
@@ -48,12 +59,48 @@ async function nextDoses(
     .where('householdId', '=', householdId)
     .where('change', '>', Math.max(reached, firstSeen))
     .orderBy('change')
-    .limit(DOSES_PER_PAGE)
+    .limit(ROWS_PER_TABLE)
     .execute();
   const older = kept
     .filter(({ change }) => change > reached && change <= firstSeen)
     .sort((a, b) => a.change - b.change);
-  return [...older, ...newer].slice(0, DOSES_PER_PAGE);
+  return [...older, ...newer].slice(0, ROWS_PER_TABLE);
+}
+
+const between = (householdId: string, after: number, upTo: number): Expression<SqlBool> =>
+  sql`household_id = ${householdId} and change > ${after} and change <= ${upTo}`;
+
+/** The last change, up to `upTo`, that leaves none of the tables with more rows than a page holds. */
+async function endOfPage(
+  { db }: Store,
+  tables: readonly (EntryTable | 'deletedEntries')[],
+  householdId: string,
+  after: number,
+  upTo: number,
+): Promise<number> {
+  for (const table of tables) {
+    // A write changes one entry at most.
+    if (upTo - after <= ROWS_PER_TABLE) break;
+    const last = await db
+      .selectFrom(table)
+      .select('change')
+      .where(between(householdId, after, upTo))
+      .orderBy('change')
+      .limit(1)
+      .offset(ROWS_PER_TABLE - 1)
+      .executeTakeFirst();
+    upTo = last?.change ?? upTo;
+  }
+  return upTo;
+}
+
+async function addEntries(
+  store: Store,
+  page: SyncPage,
+  tables: readonly EntryTable[],
+  range: Expression<SqlBool>,
+): Promise<void> {
+  for (const table of tables) (page[table] as object[]).push(...(await readEntries(store, table, () => range)));
 }
 
 /** Adds one household's next changes to the page, and returns the last change that they cover. */
@@ -65,9 +112,13 @@ async function addChanges(
   position: Position,
   now: number,
 ): Promise<number> {
-  const doses = await nextDoses(store, household.id, position, now);
-  const upTo = doses.length === DOSES_PER_PAGE ? doses.at(-1)!.change : household.change;
-  const inRange = sql<boolean>`household_id = ${household.id} and change > ${position.reached} and change <= ${upTo}`;
+  const newAfter = Math.max(position.reached, position.firstSeen);
+  const next = await nextDoses(store, household.id, position, now);
+  const lastOfDoses = next.length === ROWS_PER_TABLE ? next.at(-1)!.change : household.change;
+  const upTo = await endOfPage(store, [...ENTRY_TABLES, 'deletedEntries'], household.id, newAfter, lastOfDoses);
+  const doses = next.filter(({ change }) => change <= upTo);
+  const inRange = between(household.id, position.reached, upTo);
+  const isNew = between(household.id, newAfter, upTo);
   const isListed: Filter<'doses'> = (where) =>
     where(
       'id',
@@ -79,12 +130,17 @@ async function addChanges(
   page.medications.push(...(await readMedications(store, () => inRange)));
   page.tasks.push(...(await readTasks(store, () => inRange)));
   if (doses.length > 0) page.doseEvents.push(...(await readDoses(store, isListed)));
-  if (doses.length === DOSES_PER_PAGE) {
+  if (doses.length === ROWS_PER_TABLE) {
     // One write can change several doses, and a page must not end in the middle of them.
     const rest: Filter<'doses'> = (where) =>
       where.and({ householdId: household.id, change: upTo }).and(where.not(isListed(where)));
     page.doseEvents.push(...(await readDoses(store, rest)));
   }
+  await addEntries(store, page, ['appointments'], inRange);
+  await addEntries(store, page, HISTORY_TABLES, isNew);
+  page.deletedEntries.push(
+    ...(await store.db.selectFrom('deletedEntries').select(['entryTable as table', 'id']).where(isNew).execute()),
+  );
   const deleted = await store.db.selectFrom('deletedPets').select('id').where(inRange).execute();
   page.deletedPetIds.push(...deleted.map(({ id }) => id));
   const receipts = await store.db
@@ -110,30 +166,50 @@ export function readPage({ db, cipher, epoch, now }: Services, userId: string, s
       const ids = counters.map(({ id }) => id);
       const cursor: Cursor = { epoch, households: {} };
       const page: SyncPage = {
+        ...(Object.fromEntries(TABLES.map((table) => [table, []])) as unknown as RecordLists),
         cursor: '',
         hasMore: false,
+        isCurrent: true,
         restarted: [],
         households: ids.length > 0 ? await readHouseholds(store, ids) : [],
         memberships: ids.length > 0 ? await readMemberships(store, ids) : [],
-        pets: [],
-        medications: [],
-        tasks: [],
-        doseEvents: [],
         deletedPetIds: [],
+        deletedEntries: [],
         appliedWrites: [],
       };
+      const hasRoom = (): boolean =>
+        TABLES.every((table) => table === 'memberships' || page[table].length < ROWS_PER_TABLE);
 
       for (const household of counters) {
+        const entitlement = entitlementAt(household, now());
+        page.entitlements.push({ id: household.id, ...entitlement });
         const known = since?.epoch === epoch ? since.households[household.id] : undefined;
-        const position =
-          known && known.reached <= household.change ? { ...known } : { reached: 0, firstSeen: household.change };
-        if (position.reached === 0) page.restarted.push(household.id);
-        if (position.reached < household.change && page.doseEvents.length < DOSES_PER_PAGE) {
+        const { reached, firstSeen, backfilled } =
+          known && known.reached > 0 && known.reached <= household.change
+            ? known
+            : { reached: 0, firstSeen: household.change, backfilled: 0 };
+        const position: Position = (cursor.households[household.id] = { reached, firstSeen, backfilled });
+        if (entitlement.status === 'expired') {
+          position.heldAt = household.change;
+          continue;
+        }
+        if (reached === 0) page.restarted.push(household.id);
+        if (reached < household.change && hasRoom()) {
           position.reached = await addChanges(store, page, userId, household, position, now());
         }
-        page.hasMore ||= position.reached < household.change;
-        cursor.households[household.id] = position;
+        page.isCurrent &&= position.reached === household.change;
       }
+
+      for (const [id, position] of Object.entries(cursor.households)) {
+        const { backfilled, firstSeen, heldAt } = position;
+        if (heldAt !== undefined || backfilled >= firstSeen) continue;
+        if (page.isCurrent && hasRoom()) {
+          position.backfilled = await endOfPage(store, HISTORY_TABLES, id, backfilled, firstSeen);
+          await addEntries(store, page, HISTORY_TABLES, between(id, backfilled, position.backfilled));
+        }
+        page.hasMore ||= position.backfilled < firstSeen;
+      }
+      page.hasMore ||= !page.isCurrent;
       return { ...page, cursor: writeCursor(cursor) };
     });
 }

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import {
   COMMANDS,
+  ENTRY_TABLES,
   decide,
   parseInput,
   withChanges,
@@ -16,7 +17,9 @@ import {
 } from '@pet-care/core';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { saveDose } from '../doses/store';
+import { removeEntry, saveEntry } from '../entries/store';
 import { saveHousehold, saveMembership } from '../households/store';
+import { linkMedia } from '../media/links';
 import { saveMedication, saveStockChange } from '../medications/store';
 import { loadPetRecords } from '../pets/records';
 import { removePet, savePet } from '../pets/store';
@@ -55,6 +58,9 @@ async function saveChanges(write: Write, changes: Changes): Promise<void> {
   for (const stockChange of changes.stockChanges ?? []) await saveStockChange(write, stockChange);
   for (const task of changes.tasks ?? []) await saveTask(write, task);
   for (const dose of changes.doseEvents ?? []) await saveDose(write, dose);
+  for (const table of ENTRY_TABLES) for (const entry of changes[table] ?? []) await saveEntry(write, table, entry);
+  await linkMedia(write, changes);
+  for (const entry of changes.deletedEntries ?? []) await removeEntry(write, entry);
   for (const petId of changes.deletedPetIds ?? []) await removePet(write, petId);
 }
 

@@ -1,8 +1,9 @@
 // Every write to a household goes through here, one at a time.
-import { toIso, type Records } from '@pet-care/core';
+import { may, toIso, type Records } from '@pet-care/core';
 import type { FastifyRequest } from 'fastify';
 import { loadHousehold } from '../households/store';
 import type { Services, Store } from '../services';
+import { requireCover } from '../subscriptions/cover';
 import { claimOf, earlierReply } from './receipts';
 
 export interface Write extends Store {
@@ -45,6 +46,7 @@ export async function writeToHousehold(
   request: FastifyRequest,
   locate: () => Promise<Place>,
   perform: (write: Write, place: Place) => Promise<object>,
+  { evenIfExpired = false } = {},
 ): Promise<object> {
   const claim = claimOf(request);
   const userId = request.user.id;
@@ -65,6 +67,9 @@ export async function writeToHousehold(
 
     const now = services.now();
     const records = await loadHousehold(store, householdId);
+    // An outsider is left to the rule's own answer, which doesn't reveal that the household exists.
+    if (!evenIfExpired && may(records, householdId, userId, 'care'))
+      await requireCover(store, records.households[householdId]!, now);
     const reply = await perform({ ...store, householdId, change, records, now }, located);
     if (claim) {
       const survivingPet = db

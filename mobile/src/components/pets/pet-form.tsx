@@ -30,7 +30,15 @@ const allergyList = z.string().transform((typed, context) => {
 
 const petFormSchema = z
   .object({ ...petFields, householdId: field.id, allergies: allergyList })
-  .omit({ archived: true })
+  .omit({
+    archived: true,
+    kindName: true,
+    groupSize: true,
+    birthDateIsApproximate: true,
+    legBand: true,
+    tattoo: true,
+    photoKey: true,
+  })
   // A kind stays behind in the form when the species changes.
   .transform((pet) => ({
     ...pet,

@@ -1,45 +1,87 @@
 // Icons are imported one by one, because the library's index adds 2.6 MB.
+import Activity from 'lucide-react-native/icons/activity';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BatteryWarning from 'lucide-react-native/icons/battery-warning';
+import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Bird from 'lucide-react-native/icons/bird';
 import Bone from 'lucide-react-native/icons/bone';
+import Calendar from 'lucide-react-native/icons/calendar';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Camera from 'lucide-react-native/icons/camera';
 import Cat from 'lucide-react-native/icons/cat';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
+import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Copy from 'lucide-react-native/icons/copy';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import Dog from 'lucide-react-native/icons/dog';
 import Droplet from 'lucide-react-native/icons/droplet';
+import Egg from 'lucide-react-native/icons/egg';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Feather from 'lucide-react-native/icons/feather';
+import File from 'lucide-react-native/icons/file';
+import FileText from 'lucide-react-native/icons/file-text';
+import Fish from 'lucide-react-native/icons/fish';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Globe from 'lucide-react-native/icons/globe';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import House from 'lucide-react-native/icons/house';
+import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
 import Leaf from 'lucide-react-native/icons/leaf';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Minus from 'lucide-react-native/icons/minus';
 import Package from 'lucide-react-native/icons/package';
+import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pause from 'lucide-react-native/icons/pause';
 import PawPrint from 'lucide-react-native/icons/paw-print';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Pill from 'lucide-react-native/icons/pill';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import Rabbit from 'lucide-react-native/icons/rabbit';
+import Rat from 'lucide-react-native/icons/rat';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Scale from 'lucide-react-native/icons/scale';
+import ScanLine from 'lucide-react-native/icons/scan-line';
+import Scissors from 'lucide-react-native/icons/scissors';
+import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import Share from 'lucide-react-native/icons/share';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import Squirrel from 'lucide-react-native/icons/squirrel';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Syringe from 'lucide-react-native/icons/syringe';
+import Thermometer from 'lucide-react-native/icons/thermometer';
 import Trash from 'lucide-react-native/icons/trash';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import Turtle from 'lucide-react-native/icons/turtle';
 import Undo2 from 'lucide-react-native/icons/undo-2';
+import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import Wifi from 'lucide-react-native/icons/wifi';
+import Worm from 'lucide-react-native/icons/worm';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -47,47 +89,89 @@ import { corner, type Colour, type Tone } from '@/theme';
 import { usePalette } from './palette';
 
 const ICONS = {
+  activity: Activity,
   alarmClock: AlarmClock,
+  batteryWarning: BatteryWarning,
+  bell: Bell,
   bellOff: BellOff,
   bellRing: BellRing,
   bird: Bird,
   bone: Bone,
+  calendar: Calendar,
+  calendarPlus: CalendarPlus,
+  camera: Camera,
   cat: Cat,
   check: Check,
   chevronDown: ChevronDown,
   chevronLeft: ChevronLeft,
   chevronRight: ChevronRight,
   chevronUp: ChevronUp,
+  circleCheck: CircleCheck,
   clock: Clock,
+  cloudCheck: CloudCheck,
+  cloudDownload: CloudDownload,
   cloudOff: CloudOff,
   copy: Copy,
+  creditCard: CreditCard,
   dog: Dog,
   droplet: Droplet,
+  egg: Egg,
+  externalLink: ExternalLink,
+  feather: Feather,
+  file: File,
+  fileText: FileText,
+  fish: Fish,
   footprints: Footprints,
   globe: Globe,
+  heartPulse: HeartPulse,
   house: House,
+  image: Image,
   info: Info,
   leaf: Leaf,
+  lightbulb: Lightbulb,
   listChecks: ListChecks,
+  lock: Lock,
   logOut: LogOut,
   minus: Minus,
   package: Package,
+  paperclip: Paperclip,
   pause: Pause,
   pawPrint: PawPrint,
   pencil: Pencil,
   pill: Pill,
   play: Play,
   plus: Plus,
+  printer: Printer,
+  qrCode: QrCode,
   rabbit: Rabbit,
+  rat: Rat,
+  refreshCw: RefreshCw,
+  scale: Scale,
+  scanLine: ScanLine,
+  scissors: Scissors,
+  search: Search,
   settings: Settings,
+  share: Share,
+  shieldCheck: ShieldCheck,
+  sparkles: Sparkles,
+  squirrel: Squirrel,
+  stethoscope: Stethoscope,
   sunrise: Sunrise,
   syringe: Syringe,
+  thermometer: Thermometer,
   trash: Trash,
+  trendingDown: TrendingDown,
+  trendingUp: TrendingUp,
   triangleAlert: TriangleAlert,
+  turtle: Turtle,
   undo: Undo2,
+  user: User,
   userPlus: UserPlus,
   users: Users,
   utensils: Utensils,
+  volume2: Volume2,
+  wifi: Wifi,
+  worm: Worm,
   x: X,
 };
 export type IconName = keyof typeof ICONS;

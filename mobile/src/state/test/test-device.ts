@@ -5,6 +5,8 @@ import { createHttp } from '../../lib/http';
 import { createLocalPush } from '../../lib/local-push';
 import { createBackendPush } from '../../lib/push';
 import { createEngine } from '../engine';
+import { memoryAlarms } from './memory-alarms';
+import { memoryFiles } from './memory-files';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -27,19 +29,6 @@ function memoryStorage(device) {
   };
 }
 
-function memoryAlarms({ alarms, messages }) {
-  return {
-    budget: 60,
-    access: async () => 'granted',
-    requestAccess: async () => undefined,
-    scheduled: async () => [...alarms.values()],
-    displayed: async () => [],
-    schedule: async (alarm, signature) => void alarms.set(alarm.id, { ...alarm, signature }),
-    remove: async (ids) => ids.forEach((id) => alarms.delete(id)),
-    show: async (message) => void messages.push(message),
-  };
-}
-
 /** Signs `person` in on a new device. `live` uses the real PushService in place of the local one. */
 export async function openDevice(server, person, { live = false, http = createHttp(server.url) } = {}) {
   let secret = null;
@@ -48,6 +37,7 @@ export async function openDevice(server, person, { live = false, http = createHt
   const device = {
     person,
     saved: new Map(),
+    files: new Map(),
     alarms: new Map(),
     messages: [],
     isOffline: false,
@@ -101,6 +91,7 @@ export async function openDevice(server, person, { live = false, http = createHt
             throw new Error('Reply lost');
           return reply;
         }),
+        files: mortalPort(memoryFiles(device.files)),
         alarms,
         push: device.push,
         claimSavedData: async () => undefined,

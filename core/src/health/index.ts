@@ -1,0 +1,2 @@
+export * from '../records/symptom';
+export * from '../records/weight';

@@ -1,0 +1,3 @@
+import type { FileStore } from '@/state/ports';
+
+export const files: FileStore = {};

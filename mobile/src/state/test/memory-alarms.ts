@@ -1,0 +1,12 @@
+export function memoryAlarms({ alarms, messages }) {
+  return {
+    budget: 60,
+    access: async () => 'granted',
+    requestAccess: async () => undefined,
+    scheduled: async () => [...alarms.values()],
+    displayed: async () => [],
+    schedule: async (alarm, signature) => void alarms.set(alarm.id, { ...alarm, signature }),
+    remove: async (ids) => ids.forEach((id) => alarms.delete(id)),
+    show: async (message) => void messages.push(message),
+  };
+}

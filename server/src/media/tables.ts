@@ -1,0 +1,3 @@
+export interface MediaTables {
+  media: { key: string };
+}
