@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import * as field from '../input/fields';
 import { entryIds, entrySchema } from './entry';
+import { MEDIA_TYPES, MOST_MEDIA_BYTES } from './media';
+
+export * from './media';
 
 export const DOCUMENT_CATEGORIES = ['vaccine', 'lab', 'prescription', 'other'] as const;
-export const MEDIA_TYPES = ['image/jpeg', 'image/png', 'image/heic', 'application/pdf'] as const;
-export const MOST_MEDIA_BYTES = 5 * 1024 * 1024;
 
 export const documentSchema = entrySchema.extend({
   category: z.enum(DOCUMENT_CATEGORIES),

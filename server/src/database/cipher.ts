@@ -1,4 +1,5 @@
-// Encrypts free text wherever it is stored: AES-256-GCM, written as "<key id>.<base64>".
+// Encrypts free text and files wherever they are stored: AES-256-GCM, written as "<key id>." and then the nonce,
+// the ciphertext and the tag. Text has those three in base64.
 import { createCipheriv, createDecipheriv, createSecretKey, hkdfSync, randomBytes } from 'node:crypto';
 
 const NONCE_BYTES = 12;
@@ -12,6 +13,9 @@ export interface Cipher {
   keyId: string;
   seal<Text extends string | null>(text: Text): Like<Text, Sealed>;
   open<Text extends Sealed | null>(sealed: Text): Like<Text, string>;
+  sealFile(bytes: Buffer): Buffer;
+  /** Throws if the file was changed, or sealed with another key. */
+  openFile(sealed: Buffer): Buffer;
 }
 
 export function createCipher(secret: string): Cipher {
@@ -19,22 +23,30 @@ export function createCipher(secret: string): Cipher {
     Buffer.from(hkdfSync('sha256', secret, '', purpose, bytes));
   const key = createSecretKey(derive('free text', 32));
   const keyId = derive('key id', 4).toString('hex');
+  const prefix = `${keyId}.`;
 
-  function seal(text: string | null): string | null {
-    if (text === null) return null;
+  function encrypt(plain: Buffer): Buffer[] {
     const nonce = randomBytes(NONCE_BYTES);
     const cipher = createCipheriv('aes-256-gcm', key, nonce);
-    const bytes = Buffer.concat([nonce, cipher.update(text, 'utf8'), cipher.final(), cipher.getAuthTag()]);
-    return `${keyId}.${bytes.toString('base64')}`;
+    return [nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()];
   }
 
-  function open(sealed: string | null): string | null {
-    if (sealed === null) return null;
-    const bytes = Buffer.from(sealed.slice(keyId.length + 1), 'base64');
+  function decrypt(bytes: Buffer): Buffer {
     const decipher = createDecipheriv('aes-256-gcm', key, bytes.subarray(0, NONCE_BYTES), { authTagLength: TAG_BYTES });
     decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
-    return decipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES), undefined, 'utf8') + decipher.final('utf8');
+    const plain = decipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES));
+    // This checks the tag. GCM holds no bytes back.
+    decipher.final();
+    return plain;
   }
 
-  return { keyId, seal, open } as Cipher;
+  return {
+    keyId,
+    seal: (text: string | null) =>
+      text === null ? null : prefix + Buffer.concat(encrypt(Buffer.from(text))).toString('base64'),
+    open: (sealed: string | null) =>
+      sealed === null ? null : decrypt(Buffer.from(sealed.slice(prefix.length), 'base64')).toString(),
+    sealFile: (bytes) => Buffer.concat([Buffer.from(prefix), ...encrypt(bytes)]),
+    openFile: (sealed) => decrypt(sealed.subarray(prefix.length)),
+  } as Cipher;
 }

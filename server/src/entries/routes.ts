@@ -1,6 +1,7 @@
 import { authorise, notFound, type EntryTable, type Records } from '@pet-care/core';
 import type { FastifyInstance } from 'fastify';
 import { loadHousehold } from '../households/store';
+import { describeByStoredFile } from '../media/links';
 import { locate } from '../pets/records';
 import type { Services, Store } from '../services';
 import { idOf, serveCommand } from '../writes/commands';
@@ -21,7 +22,10 @@ function serveEntries(app: FastifyInstance, services: Services, table: EntryTabl
   serveCommand(app, services, `create${NOUNS[table]}`, {
     ...existing,
     locate: (_id, { petId }) => locate(services, 'pets', petId),
-    admit: admitNew(table),
+    async admit(write, changes, id) {
+      for (const document of changes.documents ?? []) await describeByStoredFile(write, document);
+      return admitNew(table)(write, changes, id);
+    },
   });
   serveCommand(app, services, `edit${NOUNS[table]}`, existing);
   serveCommand(app, services, `delete${NOUNS[table]}`, existing);
