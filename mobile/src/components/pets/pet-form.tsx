@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
-  KINDS_OF_SPECIES,
+  CATALOGUE,
+  KINDS,
   SEXES,
   SPECIES,
   field,
@@ -42,7 +43,7 @@ const petFormSchema = z
   // A kind stays behind in the form when the species changes.
   .transform((pet) => ({
     ...pet,
-    kind: pet.kind && KINDS_OF_SPECIES[pet.species].includes(pet.kind) ? pet.kind : null,
+    kind: pet.kind && CATALOGUE[pet.kind].species === pet.species ? pet.kind : null,
   }));
 type Values = z.input<typeof petFormSchema>;
 type Entry = z.output<typeof petFormSchema>;
@@ -68,7 +69,8 @@ export function PetForm({ pet, households }: { pet?: Pet; households: Household[
   const [id] = useState(() => pet?.id ?? engine.newId());
   const [initial] = useState(() => valuesOf(pet?.householdId ?? households[0]!.id, pet));
   const form = useForm<Values, unknown, Entry>({ resolver: zodResolver(petFormSchema), defaultValues: initial });
-  const kinds = KINDS_OF_SPECIES[useWatch({ control: form.control, name: 'species' }) as Species];
+  const species = useWatch({ control: form.control, name: 'species' }) as Species;
+  const kinds = KINDS.filter((kind) => kind !== species && CATALOGUE[kind].species === species);
 
   async function save(entry: Entry): Promise<() => void> {
     if (!pet) {

@@ -1,0 +1,35 @@
+// Finding a kind or a breed from the letters typed so far.
+import { CATALOGUE, KINDS, type KindId } from './catalogue';
+
+const wordsOf = (text: string): string[] =>
+  text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .split(/[\s_,.-]+/)
+    .filter(Boolean);
+
+/** Each typed word begins a word of the name, in any order. */
+function matches(name: string, typed: string): boolean {
+  const words = wordsOf(name);
+  return wordsOf(typed).every((start) => words.some((word) => word.startsWith(start)));
+}
+
+/** Kinds called that come first, then kinds with a breed called that. */
+export function searchKinds(typed: string): KindId[] {
+  const named = KINDS.filter((id) => {
+    const { label, family, otherNames = [] } = CATALOGUE[id];
+    return [label, family, ...otherNames].some((name) => matches(name, typed));
+  });
+  const byBreed = KINDS.filter((id) => CATALOGUE[id].breeds.some((breed) => matches(breed, typed)));
+  return [...new Set([...named, ...byBreed])];
+}
+
+const MOST_BREEDS_SUGGESTED = 6;
+
+/** Nothing once a breed is typed in full. */
+export function suggestBreeds(kind: KindId, typed: string): string[] {
+  const { breeds } = CATALOGUE[kind];
+  if (breeds.includes(typed.trim())) return [];
+  return breeds.filter((breed) => matches(breed, typed)).slice(0, MOST_BREEDS_SUGGESTED);
+}
