@@ -18,5 +18,12 @@ export function entitlementAt({ trialEndsAt, expiresAt }: Omit<Entitlement, 'sta
   return { status: isAhead(expiresAt) ? 'active' : isAhead(trialEndsAt) ? 'trial' : 'expired', trialEndsAt, expiresAt };
 }
 
+/** Whichever of the two lasts longer. */
+export function coverEnd({ trialEndsAt, expiresAt }: Entitlement): { noun: 'trial' | 'subscription'; at: string } {
+  return expiresAt && expiresAt > trialEndsAt
+    ? { noun: 'subscription', at: expiresAt }
+    : { noun: 'trial', at: trialEndsAt };
+}
+
 export const subscriptionNeeded = (): Refusal =>
   new Refusal(402, 'subscription_needed', "This household's trial or subscription has ended. Its owner can renew it.");

@@ -48,6 +48,15 @@ export const inviteSchema = z.object({
 });
 export type Invite = z.output<typeof inviteSchema>;
 
+/** What the holder of a code is shown before joining. */
+export const invitationSchema = z.object({
+  householdName: z.string(),
+  ownerName: z.string(),
+  role: z.enum(ROLES),
+  isMember: z.boolean(),
+});
+export type Invitation = z.output<typeof invitationSchema>;
+
 export const INVITE_CODE_LENGTH = 6;
 
 export const joinInput = z.object({
@@ -56,3 +65,10 @@ export const joinInput = z.object({
     .transform((typed) => typed.replace(/[\s-]/g, '').toUpperCase())
     .pipe(z.string().regex(/^[A-Z0-9]{6}$/, 'An invite code has 6 letters and digits.')),
 });
+
+export const inviteLink = (serverAddress: string, inviteCode: string): string =>
+  `${serverAddress}/join?code=${inviteCode}`;
+
+/** The code in a scanned link, if it is an invite at all. */
+export const codeInInviteLink = (link: string): string | undefined =>
+  joinInput.safeParse({ inviteCode: /\/join\?code=(\w+)$/.exec(link)?.[1] }).data?.inviteCode;

@@ -2,14 +2,17 @@
 import {
   doseRecordSchema,
   householdSchema,
+  invitationSchema,
   inviteSchema,
   type DoseRecord,
   type Household,
+  type Invitation,
   type Invite,
   type Role,
 } from '@pet-care/core';
 import { z } from 'zod';
 import type { Backend } from './backend';
+import { createLocalBilling, type Billing } from './billing';
 
 const signInConfigSchema = z.object({
   authorizationEndpoint: z.string(),
@@ -20,9 +23,11 @@ const signInConfigSchema = z.object({
 export type SignInConfig = z.output<typeof signInConfigSchema>;
 
 export interface OnlineCalls {
+  billing: Billing;
   signInConfig(): Promise<SignInConfig>;
   currentInvite(householdId: string): Promise<Invite | null>;
   newInvite(householdId: string, role: Role): Promise<Invite>;
+  invitation(inviteCode: string): Promise<Invitation>;
   join(inviteCode: string): Promise<Household>;
   removeMember(householdId: string, userId: string): Promise<void>;
   doseRecords(taskId: string, from: string, to: string): Promise<DoseRecord[]>;
@@ -40,6 +45,8 @@ export function createOnlineCalls(
   };
 
   return {
+    billing: createLocalBilling(backend, sync),
+
     signInConfig: () => backend.callSignedOut({ method: 'GET', path: '/auth/config' }, signInConfigSchema),
 
     async currentInvite(householdId) {
@@ -49,6 +56,9 @@ export function createOnlineCalls(
 
     newInvite: (householdId, role) =>
       call({ method: 'POST', path: `/households/${householdId}/invite`, body: { role } }, inviteSchema),
+
+    invitation: (inviteCode) =>
+      backend.call({ method: 'POST', path: '/households/join/preview', body: { inviteCode } }, invitationSchema),
 
     async join(inviteCode) {
       const household = await call({ method: 'POST', path: '/households/join', body: { inviteCode } }, householdSchema);

@@ -9,13 +9,16 @@ import {
   inviteInput,
   joinInput,
   may,
+  nameOf,
   parseInput,
   toIso,
+  type Invitation,
   type Invite,
 } from '@pet-care/core';
 import type { FastifyInstance } from 'fastify';
 import type { Tables } from '../database/tables';
 import type { Services, Store } from '../services';
+import { requireCover } from '../subscriptions/cover';
 import { idOf } from '../writes/commands';
 import { limitReached } from '../writes/creation';
 import { writeToHousehold } from '../writes/transaction';
@@ -109,6 +112,20 @@ export function inviteRoutes(app: FastifyInstance, services: Services): void {
     );
   });
 
+  app.post('/households/join/preview', async (request): Promise<Invitation> => {
+    const { inviteCode } = parseInput(joinInput, request.body ?? {});
+    const { householdId, role } = await guessInvite(services, request.user.id, inviteCode);
+    const records = await loadHousehold(services, householdId);
+    const household = records.households[householdId];
+    if (!household) throw unknownCode();
+    return {
+      householdName: household.name,
+      ownerName: nameOf(records, householdId, household.ownerId),
+      role,
+      isMember: may(records, householdId, request.user.id, 'care'),
+    };
+  });
+
   app.post('/households/join', (request) => {
     const { inviteCode } = parseInput(joinInput, request.body ?? {});
     const userId = request.user.id;
@@ -122,6 +139,7 @@ export function inviteRoutes(app: FastifyInstance, services: Services): void {
         const invite = await liveInvite(write, 'householdId', householdId, now);
         if (invite?.code !== inviteCode) throw unknownCode();
         if (!may(records, householdId, userId, 'care')) {
+          await requireCover(write, records.households[householdId]!, now);
           if (currentMembers(records, householdId).length >= MOST_MEMBERS) {
             throw limitReached(`A household holds at most ${MOST_MEMBERS} people.`);
           }

@@ -1,5 +1,6 @@
 import { Refusal, authorise, membershipId, notFound, toIso, type Records } from '@pet-care/core';
 import type { FastifyInstance } from 'fastify';
+import { holdAccount } from '../accounts/deletion';
 import type { Services, Store } from '../services';
 import { readTasks } from '../tasks/store';
 import { idOf, serveCommand } from '../writes/commands';
@@ -12,6 +13,7 @@ const MOST_HOUSEHOLDS = 50;
 export const locateHousehold = async (householdId: string): Promise<Place> => ({ householdId });
 
 export async function checkRoomForHousehold(store: Store, userId: string): Promise<void> {
+  await holdAccount(store, userId);
   if ((await countersOf(store, userId)).length >= MOST_HOUSEHOLDS) {
     throw limitReached(`One person can be in at most ${MOST_HOUSEHOLDS} households.`);
   }
@@ -52,7 +54,8 @@ export function householdRoutes(app: FastifyInstance, services: Services): void 
         if (!membership || membership.leftAt) throw notFound('member');
         if (membership.role === 'owner') throw new Refusal(409, 'owner_stays', "The owner can't leave the household.");
 
-        const ended = { ...membership, leftAt: toIso(now) };
+        // A reply is kept for retries, where a name would outlive its account.
+        const { displayName: _name, ...ended } = { ...membership, leftAt: toIso(now) };
         await saveMembership(write, ended);
         // Otherwise a revoked member could walk back in with the code they came by.
         if (!isLeaving) await db.deleteFrom('invites').where('householdId', '=', householdId).execute();
