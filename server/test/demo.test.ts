@@ -24,6 +24,9 @@ test.each([
   [{ GOOGLE_CLIENT_IDS: 'web', OIDC_ISSUER: 'http://example.com' }, 'OIDC_ISSUER must use HTTPS'],
   [{ HOST: '0.0.0.0' }, 'loopback only'],
   [{ PORT: 'eighty' }, 'PORT must be a number'],
+  [{ TRUST_PROXY: 'true' }, 'TRUST_PROXY must list addresses'],
+  [{ TRUST_PROXY: '10.0.0.1, 0.0.0.0/0' }, 'TRUST_PROXY must list addresses'],
+  [{ HELD_REQUESTS: '0' }, 'HELD_REQUESTS must be a number from 1'],
   [{ ENCRYPTION_KEY: 'short' }, 'ENCRYPTION_KEY must be at least 32'],
 ])('the settings %j stop the server', (environment, message) => {
   expect(() => readSettings(environment, true)).toThrow(message);

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../src/server';
+import { readSettings } from '../src/settings';
 import { TODAY, onEachDatabase } from './each-database';
 import { clientFor, setUpHousehold } from './harness';
 
@@ -45,7 +46,7 @@ onEachDatabase((server) => {
 test('a missing key stops the server, and no new one is made', async () => {
   const dataDir = mkdtempSync(path.join(tmpdir(), 'pet-care-'));
   onTestFinished(() => rmSync(dataDir, { recursive: true }));
-  const settings = { port: 0, host: '127.0.0.1', dataDir, trialDays: 7, signIn: 'demo' };
+  const settings = { ...readSettings({ PORT: '0' }, true), dataDir };
   await (await startServer(settings)).close();
   rmSync(path.join(dataDir, 'encryption.key'));
   await expect(startServer(settings)).rejects.toThrow('its key is missing');

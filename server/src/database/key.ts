@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Kysely } from 'kysely';
-import { SetupError, type Settings } from '../settings';
+import { SHORTEST_KEY, SetupError, type StorageSettings } from '../settings';
 import { createCipher, type Cipher } from './cipher';
 import { readMeta, settleMeta } from './meta';
 import type { Tables } from './tables';
@@ -21,9 +21,16 @@ function makeKeyFile(file: string): void {
   }
 }
 
-export async function loadCipher(db: Kysely<Tables>, { encryptionKey, dataDir }: Settings): Promise<Cipher> {
-  const file = path.join(dataDir, 'encryption.key');
-  if (!encryptionKey && !existsSync(file)) {
+export const keyFile = ({ dataDir }: StorageSettings): string => path.join(dataDir, 'encryption.key');
+
+export function findKey(settings: StorageSettings): string | undefined {
+  const file = keyFile(settings);
+  return settings.encryptionKey ?? (existsSync(file) ? readFileSync(file, 'utf8').trim() : undefined);
+}
+
+export async function loadCipher(db: Kysely<Tables>, settings: StorageSettings): Promise<Cipher> {
+  const file = keyFile(settings);
+  if (findKey(settings) === undefined) {
     if (await readMeta(db, 'keyId')) {
       throw new SetupError(
         `The database is encrypted, and its key is missing. Set ENCRYPTION_KEY, or restore ${file}.`,
@@ -31,10 +38,13 @@ export async function loadCipher(db: Kysely<Tables>, { encryptionKey, dataDir }:
     }
     makeKeyFile(file);
   }
-  const cipher = createCipher(encryptionKey ?? readFileSync(file, 'utf8').trim());
+  const key = findKey(settings)!;
+  if (key.length < SHORTEST_KEY)
+    throw new SetupError(`${file} must hold a key of at least ${SHORTEST_KEY} characters.`);
+  const cipher = createCipher(key);
   if ((await settleMeta(db, 'keyId', cipher.keyId)) !== cipher.keyId) {
     throw new SetupError(
-      `The encryption key in ${encryptionKey ? 'ENCRYPTION_KEY' : file} is not this database's key.`,
+      `The encryption key in ${settings.encryptionKey ? 'ENCRYPTION_KEY' : file} is not this database's key.`,
     );
   }
   return cipher;
