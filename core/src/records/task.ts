@@ -78,6 +78,6 @@ export const TASK_DEFAULTS = {
 export const isMedicine = ({ type, medicationId }: Pick<Task, 'type' | 'medicationId'>): boolean =>
   medicationId !== null || !['meal', 'walk', 'other'].includes(type);
 
-/** Medicines are taken and given; chores are done. */
-export const wordsFor = (task: Pick<Task, 'type' | 'medicationId'>): { button: string; past: string } =>
-  isMedicine(task) ? { button: 'Taken', past: 'given' } : { button: 'Done', past: 'done' };
+/** Chores are done. Everything else, meals and walks included, is taken and given. */
+export const wordsFor = ({ type }: Pick<Task, 'type'>): { button: string; past: string } =>
+  type === 'other' ? { button: 'Done', past: 'done' } : { button: 'Taken', past: 'given' };

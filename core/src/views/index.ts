@@ -1,0 +1,4 @@
+export * from './appointments';
+export * from './day';
+export * from './history';
+export * from './notices';
