@@ -66,6 +66,8 @@ export interface Settings extends StorageSettings {
   trialDays: number;
   trustProxy: string;
   limits: { requestsPerMinute: number; signInsPerMinute: number; heldRequests: number };
+  /** Honours purchases that no store vouches for. Only tests set it: no setting does. */
+  freePurchases?: boolean;
   signIn: 'demo' | { issuer: string; clientIds: string[] };
 }
 
