@@ -6,6 +6,7 @@ import { MEDIA_TYPES, MOST_MEDIA_BYTES } from './media';
 export * from './media';
 
 export const DOCUMENT_CATEGORIES = ['vaccine', 'lab', 'prescription', 'other'] as const;
+const LONGEST_TITLE = 120;
 
 export const documentSchema = entrySchema.extend({
   category: z.enum(DOCUMENT_CATEGORIES),
@@ -19,7 +20,7 @@ export type PetDocument = z.output<typeof documentSchema>;
 
 export const documentFields = {
   category: field.oneOf(DOCUMENT_CATEGORIES),
-  title: field.text(120, 'Give the document a title.'),
+  title: field.text(LONGEST_TITLE, 'Give the document a title.'),
 };
 
 export const newDocumentInput = z.object({
@@ -31,3 +32,17 @@ export const newDocumentInput = z.object({
   uploadedAt: field.instant.optional(),
 });
 export const documentEditInput = field.changesTo(documentFields);
+
+/** A picked file's name, made into a first title. */
+export const titleFromFileName = (name: string): string =>
+  name
+    .replace(/\.\w{3,4}$/, '')
+    .replaceAll('_', ' ')
+    .trim()
+    .slice(0, LONGEST_TITLE);
+
+/** A name that any file system takes, for a copy that leaves the app. 60 characters of any script fit in 255 bytes. */
+export function fileNameFor({ title, mimeType }: PetDocument): string {
+  const words = title.replace(/[\\/:*?"<>|%#.\p{Cc}\p{Cs}\s]+/gu, ' ');
+  return `${[...words].slice(0, 60).join('').trim() || 'Document'}.${mimeType.split('/')[1]}`;
+}

@@ -12,6 +12,12 @@ export class Unreachable extends Error {
   }
 }
 
+const FINAL_STATUSES = [400, 403, 404, 409, 413, 415];
+
+/** Trying again can't change such an answer. */
+export const isFinal = (error: unknown): error is Refusal =>
+  error instanceof Refusal && FINAL_STATUSES.includes(error.status);
+
 /** Rejects with a Refusal when our server says no, and with Unreachable for anything else. */
 export type Call = <Reply>(request: HttpRequest, schema: z.ZodType<Reply>) => Promise<Reply>;
 

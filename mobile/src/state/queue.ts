@@ -1,22 +1,21 @@
 // The saved queue of writes, replayed in order within each household.
 import { COMMANDS, Refusal, doseHeading, parseInput, type Command, type User } from '@pet-care/core';
 import { z } from 'zod';
-import type { Backend } from './backend';
+import { isFinal, type Backend } from './backend';
 import { activeUser, tell, type Device } from './device';
 import type { QueuedWrite } from './queued-write';
 import { withCommand, withQueue } from './overlay';
 import { forgetWrites, saveWrite } from './saved-data';
 import { coalesced } from './turns';
+import { createUploads, withPhotoApart } from './files-upload';
 import { describeWrite } from './write-label';
-
-/** Trying again can't change these answers. Any other failure leaves the write waiting. */
-const FINAL_STATUSES = [400, 403, 404, 409, 413];
 
 const recordReply = z.object({ id: z.string() });
 
 export interface Queue {
   /** Resolves once the write is saved on the device. Rejects with a Refusal if it breaks a rule. */
   submit(build: () => Command): Promise<void>;
+  /** Sends what can go now. Uploads are started, and never waited for. */
   flush(): Promise<void>;
   discardRefused(id: string): Promise<void>;
 }
@@ -33,18 +32,21 @@ export function createQueue(device: Device, backend: Backend): Queue {
       const { records: before, queue } = store.getState();
       const now = ports.now();
       const records = withCommand(before, user, command, now);
-      const write: QueuedWrite = {
-        ...(describeWrite(records, command) ?? describeWrite(before, command))!,
+      const writes = withPhotoApart(command).map((part, index): QueuedWrite => ({
+        ...(describeWrite(records, part) ?? describeWrite(before, part))!,
         id: ports.newId(),
         idempotencyKey: ports.newId(),
-        order: (queue.at(-1)?.order ?? 0) + 1,
+        order: (queue.at(-1)?.order ?? 0) + 1 + index,
         madeAt: now,
-        command,
-      };
-      await saveWrite(ports.storage, user.id, write).catch(() => {
+        command: part,
+      }));
+      try {
+        for (const write of writes) await saveWrite(ports.storage, user.id, write);
+      } catch {
+        await forgetWrites(ports.storage, user.id, writes).catch(() => undefined);
         throw new Error("This device couldn't save that, so nothing was recorded. Free some storage and try again.");
-      });
-      store.setState({ queue: [...store.getState().queue, write], records, now });
+      }
+      store.setState({ queue: [...store.getState().queue, ...writes], records, now });
     });
 
   function setQueue(user: User, queue: QueuedWrite[]): void {
@@ -98,6 +100,14 @@ export function createQueue(device: Device, backend: Backend): Queue {
     await tell(device, { id: `refused:${write.id}`, title: `Not saved: ${write.label}`, body: refusal.message });
   }
 
+  const isQueued = (user: User, write: QueuedWrite): boolean =>
+    activeUser(device)?.id === user.id && store.getState().queue.includes(write);
+
+  const uploads = createUploads(device, backend, async (user, write, refusal) => {
+    await device.inTurn(async () => refusal && isQueued(user, write) && refuse(user, write, refusal));
+    void flush();
+  });
+
   /** Resolves to false if the write is still waiting. */
   async function send(user: User, write: QueuedWrite): Promise<boolean> {
     const { name, id, body } = write.command;
@@ -112,12 +122,12 @@ export function createQueue(device: Device, backend: Backend): Queue {
     try {
       await backend.call(request, recordReply);
     } catch (error) {
-      if (!(error instanceof Refusal && FINAL_STATUSES.includes(error.status))) return false;
+      if (!isFinal(error)) return false;
       refusal = error;
     }
     await device.inTurn(async () => {
       const { queue } = store.getState();
-      if (activeUser(device)?.id !== user.id || !queue.includes(write)) return;
+      if (!isQueued(user, write)) return;
       if (refusal) return (refusal.code.startsWith('already_') ? yieldDose : refuse)(user, write, refusal);
       store.setState({ queue: queue.map((queued) => (queued === write ? { ...write, accepted: true } : queued)) });
     });
@@ -127,15 +137,17 @@ export function createQueue(device: Device, backend: Backend): Queue {
   async function flushHousehold(householdId: string): Promise<void> {
     for (;;) {
       const user = activeUser(device);
-      const next = store.getState().queue.find((write) => write.householdId === householdId && !write.accepted);
+      const next = uploads.nextReadyWrite(householdId);
       if (!user || !next || !(await send(user, next))) return;
     }
   }
 
-  const flush = coalesced(async () => {
+  const flush: Queue['flush'] = coalesced(async () => {
     const householdIds = new Set(store.getState().queue.map((write) => write.householdId));
     const results = await Promise.allSettled([...householdIds].map(flushHousehold));
     if (results.some(({ status }) => status === 'rejected')) store.setState({ hasStorageTrouble: true });
+    // Last, so that a household made offline exists before its files arrive.
+    uploads.send().catch(() => store.setState({ hasStorageTrouble: true }));
   });
 
   const discardRefused: Queue['discardRefused'] = (id) =>

@@ -1,0 +1,27 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { Button } from '@/components/ui/button';
+import { EmptyState, Skeleton } from '@/components/ui/empty-state';
+import { failureMessage } from '@/components/ui/toast-store';
+
+/** Stands in for a file that is being fetched, or couldn't be. */
+export function FileNotHere({ file }: { file: UseQueryResult<string> }): ReactNode {
+  if (!file.isError) return <Skeleton heights={[320]} />;
+  return (
+    <EmptyState icon="cloudOff" title="Not on this device yet" message={failureMessage(file.error)}>
+      <Button label="Try again" look="soft" icon="refreshCw" onPress={() => file.refetch()} />
+    </EmptyState>
+  );
+}
+
+export function UnreadablePicture({ children }: { children?: ReactNode }): ReactNode {
+  return (
+    <EmptyState
+      icon="image"
+      title="This picture can't be shown here"
+      message="It may be damaged, or in HEIC format, which most browsers and some older phones can't show."
+    >
+      {children}
+    </EmptyState>
+  );
+}
