@@ -37,7 +37,7 @@ export default typescript.config(
   },
   { files: ['mobile/{app,src}/**/*.{ts,tsx}'], ...reactHooks.configs.flat.recommended },
   {
-    files: ['mobile/test/**', 'mobile/*.config.js'],
+    files: ['mobile/test/**', 'mobile/*.config.js', 'mobile/plugins/**'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

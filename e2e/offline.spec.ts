@@ -1,16 +1,15 @@
 import { TODAY, expect, setUpHousehold, test } from './fixtures';
 import { button, doseRow, tap, warning } from './screens';
 
-/** The page itself still loads, as it would from a cache, but no call to the API gets through. */
-async function cutOffApi(page) {
-  await page.route('**/*', (route) =>
-    ['xhr', 'fetch'].includes(route.request().resourceType()) ? route.abort() : route.fallback(),
-  );
+/** Opens the app again with no network at all. */
+async function reopenOffline(page) {
+  await page.evaluate('navigator.serviceWorker.ready');
+  await page.context().setOffline(true);
   await page.reload();
   await expect(warning(page, 'Not synced since')).toBeVisible();
 }
 
-const restoreApi = (page) => page.unroute('**/*');
+const reconnect = (page) => page.context().setOffline(false);
 
 test("an offline Taken survives a reload, and arrives once with the tap's time", async ({
   server,
@@ -22,20 +21,19 @@ test("an offline Taken survives a reload, and arrives once with the tap's time",
   const page = await signIn(home.ann);
   await expect(doseRow(page)).toContainText('Due now');
 
+  await page.evaluate('navigator.serviceWorker.ready');
   await page.context().setOffline(true);
   await tap(doseRow(page), 'Taken');
   await expect(doseRow(page)).toContainText('Not sent yet');
   await expect(warning(page, 'Not synced since 08:03')).toContainText('Check with the others');
 
-  await page.route('**/dose-events/**', (route) => route.abort());
-  await page.context().setOffline(false);
-  await cutOffApi(page);
+  await reopenOffline(page);
   await expect(doseRow(page)).toContainText(/Given by Ann at 08:03.*Not sent yet/);
   await expect(doseRow(page, '20:00')).toBeVisible();
   expect(await home.stock()).toBe(30);
 
   await setTime('09:30');
-  await page.unrouteAll();
+  await reconnect(page);
   await expect(doseRow(page)).not.toContainText('Not sent yet');
   await expect(warning(page, 'Not synced')).toHaveCount(0);
   const [dose] = await home.dosesOn(TODAY);
@@ -52,16 +50,16 @@ for (const [verdict, stock, rowEnd] of [
     await setTime('08:01');
     const [ann, ben] = await Promise.all([signIn(home.ann), signIn(home.ben)]);
     for (const page of [ann, ben]) await expect(doseRow(page)).toContainText('Due now');
-    await Promise.all([cutOffApi(ann), cutOffApi(ben)]);
+    await Promise.all([reopenOffline(ann), reopenOffline(ben)]);
     await tap(doseRow(ann), 'Taken');
     await expect(doseRow(ann)).toContainText('Not sent yet');
     await setTime('08:06');
     await tap(doseRow(ben), 'Taken');
     await expect(doseRow(ben)).toContainText('Not sent yet');
 
-    await restoreApi(ann);
+    await reconnect(ann);
     await expect.poll(home.stock).toBe(9);
-    await restoreApi(ben);
+    await reconnect(ben);
     for (const page of [ann, ben]) {
       await expect(warning(page, 'Recorded twice')).toContainText('by Ann at 08:01, and by Ben at 08:06');
     }
@@ -83,14 +81,14 @@ test('a dose given unwarned inside the gap tells everyone', async ({ server, sig
   await setTime('19:00');
   const [ann, ben] = await Promise.all([signIn(home.ann), signIn(home.ben)]);
   await expect(doseRow(ben)).toBeVisible();
-  await cutOffApi(ben);
+  await reopenOffline(ben);
   await tap(doseRow(ann), 'Taken');
   await expect(doseRow(ann, '20:00')).toContainText('Too soon: last given by Ann at 19:00');
   await expect.poll(home.stock).toBe(29);
 
   await setTime('19:45');
   await tap(doseRow(ben, '20:00'), 'Taken');
-  await restoreApi(ben);
+  await reconnect(ben);
   for (const page of [ann, ben]) {
     await expect(warning(page, 'Given close together')).toContainText('by Ann at 19:00, and again by Ben at 19:45');
   }

@@ -4,6 +4,7 @@ import { existsSync, readFileSync, readdirSync, statSync, writeFileSync } from '
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { build } from 'esbuild';
+import { generateSW } from 'workbox-build';
 import { ROOT } from './step.js';
 import { expo } from './tools';
 
@@ -12,8 +13,9 @@ const WEB = path.join(DIST, 'web');
 const WEB_STAMP = path.join(DIST, 'web.stamp');
 const WEB_SOURCES = [
   'package-lock.json',
+  'scripts/package.ts',
   'core/src',
-  ...['index.ts', 'app.config.ts', 'app', 'src', 'public', 'assets'].map((name) => `mobile/${name}`),
+  ...['index.ts', 'app.config.ts', 'metro.config.js', 'app', 'src', 'public', 'assets'].map((name) => `mobile/${name}`),
 ];
 
 function filesUnder(place: string): string[] {
@@ -39,6 +41,18 @@ async function buildWebApp(): Promise<void> {
     '--output-dir',
     WEB,
   );
+  await generateSW({
+    swDest: path.join(WEB, 'service-worker.js'),
+    globDirectory: WEB,
+    globPatterns: ['**/*'],
+    dontCacheBustURLsMatching: /^_expo\//,
+    maximumFileSizeToCacheInBytes: 10_000_000,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(demo-issuer|health)/],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
   for (const file of filesUnder(WEB).filter((name) => name.endsWith('.js'))) {
     const bytes = readFileSync(file);
     writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));

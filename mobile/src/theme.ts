@@ -68,3 +68,5 @@ export const lift = {
 
 export const column = { width: '100%', maxWidth: size.column, alignSelf: 'center' } as const;
 export const pressedLook = { opacity: 0.65 } as const;
+
+export const sheetCorners = { borderTopLeftRadius: corner.summary, borderTopRightRadius: corner.summary };

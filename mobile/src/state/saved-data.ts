@@ -23,7 +23,7 @@ import type { Storage } from './ports';
 const FORMAT = 'v1';
 const USER_KEY = `${FORMAT}/user`;
 
-const keyFor = (userId: string, name: string): string => `${FORMAT}/${userId}/${name}`;
+export const keyFor = (userId: string, name: string): string => `${FORMAT}/${userId}/${name}`;
 
 const positionSchema = z.object({ cursor: z.string(), syncedAt: z.number() });
 const noticesSchema = z.object({ announcedNotices: z.array(z.string()), dismissedNotices: z.array(z.string()) });
@@ -78,7 +78,7 @@ export async function loadUserData(storage: Storage, userId: string): Promise<Us
       if (write) (write.refusal ? data.refused : data.queue).push(write);
     } else if (kind === 'preferences') {
       data.preferences = parse(preferencesSchema, text) ?? data.preferences;
-    } else {
+    } else if (kind === 'position' || kind === 'notices') {
       Object.assign(data, kind === 'position' ? parse(positionSchema, text) : parse(noticesSchema, text));
     }
   }
@@ -90,7 +90,11 @@ export async function loadUserData(storage: Storage, userId: string): Promise<Us
 
 type Row = RecordLists[Table][number];
 
-const shardOf = (row: Row): string => ('actions' in row ? row.date : row.id.charAt(0));
+function shardOf(row: Row): string {
+  if ('actions' in row) return row.date;
+  // Entries pile up over the years, so they get 256 shards.
+  return row.id.slice(0, 'createdBy' in row ? 2 : 1);
+}
 
 function changedShards(table: Table, before: Record<string, Row>, after: Record<string, Row>): Map<string, Row[]> {
   const shards = new Map<string, Row[]>();
@@ -145,4 +149,10 @@ export async function forgetCopy(storage: Storage, userId: string): Promise<void
   await storage.remove([keyFor(userId, 'position'), keyFor(userId, 'notices')]);
   const shards = await keysUnder(storage, keyFor(userId, 'copy/'));
   if (shards.length > 0) await storage.remove(shards);
+}
+
+/** Everything, unsent writes and preferences too. */
+export async function forgetUserData(storage: Storage, userId: string): Promise<void> {
+  const keys = await keysUnder(storage, keyFor(userId, ''));
+  if (keys.length > 0) await storage.remove(keys);
 }

@@ -2,7 +2,7 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { EmptyState, Skeleton } from '@/components/ui/empty-state';
 import { usePalette } from '@/components/ui/palette';
@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/screen';
 import { SheetHost } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast-store';
 import { takeOver } from '@/lib/lifecycle';
+import { keepAppOffline } from '@/lib/offline-start';
 import { engine } from '@/state/current-engine';
 import type { DeviceState } from '@/state/device';
 import { RingingAlert } from './ringing-alert';
@@ -56,6 +57,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   );
 
   useEffect(() => {
+    keepAppOffline();
     const clock = setInterval(engine.readClock, CLOCK_INTERVAL);
     const unsubscribe = engine.store.subscribe(({ answer }, before) => {
       if (answer && answer !== before.answer)
@@ -68,7 +70,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
   }, []);
 
   return (
-    <GestureHandlerRootView style={{ flex: 1, backgroundColor: page }}>
+    <View style={{ flex: 1, backgroundColor: page }}>
       <QueryClientProvider client={queries}>
         <StatusBar style="auto" />
         {phase === 'ready' ? (
@@ -81,6 +83,6 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
           <Waiting phase={phase} />
         )}
       </QueryClientProvider>
-    </GestureHandlerRootView>
+    </View>
   );
 }
