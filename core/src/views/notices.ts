@@ -1,4 +1,5 @@
 // What a member must be told. Notices are read from the records, so every device arrives at the same ones.
+import { coverNotices, type CoverNotice } from '../cover-notices';
 import { owningAction, standing, unsettledReports } from '../doses/actions';
 import { doseHeading, whoAndWhen } from '../doses/wording';
 import type { DoseAction, DoseRecord } from '../records/dose';
@@ -14,6 +15,7 @@ export type Notice = { id: string; title: string; body: string } & (
   | { kind: 'recorded_twice'; dose: DoseRecord; report: DoseAction }
   | { kind: 'close_together' | 'skip_overridden'; dose: DoseRecord }
   | { kind: 'low_stock'; medicationId: string }
+  | CoverNotice
 );
 
 function doseNotices(records: Records, dose: DoseRecord, userId: string, now: number, since: string): Notice[] {
@@ -62,5 +64,5 @@ export function noticesFor(records: Records, userId: string, now: number): Notic
       body: `${records.pets[supply.medication.petId]!.name} has ${describeSupply(supply)}.`,
       medicationId: supply.medication.id,
     }));
-  return [...aboutDoses, ...aboutStock];
+  return [...aboutDoses, ...coverNotices(records, userId, now), ...aboutStock];
 }
