@@ -37,6 +37,4 @@ export * from './stock/supply';
 export * from './time/calendar';
 export * from './time/wording';
 export * from './time/zones';
-export * from './views/day';
-export * from './views/history';
-export * from './views/notices';
+export * from './views';
