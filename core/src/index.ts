@@ -26,6 +26,7 @@ export * from './records/records';
 export * from './records/schedule';
 export * from './records/task';
 export * from './refusal';
+export * from './remembered';
 export * from './roles';
 export * from './schedule/adjustments';
 export * from './schedule/describe';

@@ -1,11 +1,11 @@
 // Puts the server together and starts it.
-import helmet from '@fastify/helmet';
-import { HOUR } from '@pet-care/core';
-import Fastify, { type FastifyInstance } from 'fastify';
+import { HOUR, MINUTE } from '@pet-care/core';
+import Fastify, { type FastifyInstance, type onRouteHookHandler } from 'fastify';
 import { accountRoutes } from './accounts/account-routes';
-import { createIdentityProvider } from './accounts/identity';
+import { createIdentityProvider, type Issuer } from './accounts/identity';
 import { signInRoutes, sessionRoutes } from './accounts/routes';
 import { authenticate, forgetExpiredSessions } from './accounts/sessions';
+import { readMeta } from './database/meta';
 import { openDatabase } from './database/open';
 import { serveDemoIssuer } from './demo/issuer';
 import { addSampleHousehold } from './demo/sample-household';
@@ -14,6 +14,10 @@ import { entryRoutes } from './entries/routes';
 import { answerError, parseJsonBodies } from './errors';
 import { inviteRoutes } from './households/invites';
 import { householdRoutes } from './households/routes';
+import { secureApi, securePages } from './http/headers';
+import { forgetOldRequestCounts, rateLimit } from './http/rate-limits';
+import { finishBeforeStopping } from './http/stopping';
+import { LOGGER } from './log';
 import { mediaRoutes } from './media/routes';
 import { sweepMedia } from './media/sweep';
 import { medicationRoutes } from './medications/routes';
@@ -38,8 +42,9 @@ const SIGNED_IN_ROUTES = [
   doseRoutes,
   entryRoutes,
   mediaRoutes,
-  syncRoutes,
 ];
+
+const TIDYING = [forgetExpiredSessions, forgetOldReceipts, forgetOldRequestCounts, sweepMedia];
 
 export interface RunningServer {
   url: string;
@@ -48,52 +53,65 @@ export interface RunningServer {
   close(): Promise<void>;
 }
 
-async function buildApp(settings: Settings, services: Services, webRoot?: string): Promise<FastifyInstance> {
-  const app = Fastify({
-    logger: { level: 'error' },
-    bodyLimit: MOST_BODY_BYTES,
-    requestTimeout: 30_000,
-    // Held requests and browsers' spare connections would keep a stopping server up. A write that is cut off is retried.
-    forceCloseConnections: true,
-    frameworkErrors: answerError,
-  });
-  app.setErrorHandler(answerError);
-  parseJsonBodies(app);
-  // TLS ends at the operator's proxy, and the demo has none.
-  await app.register(helmet, {
-    contentSecurityPolicy: { directives: { upgradeInsecureRequests: null, formAction: null } },
-  });
+interface Options {
+  webRoot?: string;
+  now?: () => number;
+  onRoute?: onRouteHookHandler;
+}
 
-  const issuer = settings.signIn === 'demo' ? await serveDemoIssuer(app) : settings.signIn;
-  app.get('/health', async () => {
-    await services.db.selectFrom('meta').select('key').limit(1).execute();
-    return { ready: true };
-  });
-  signInRoutes(app, services, createIdentityProvider(issuer));
-  await app.register(async (signedIn) => {
+function serveApi(api: FastifyInstance, services: Services, issuer: Issuer): void {
+  const limitRequests = rateLimit(services, 'requests', services.settings.limits.requestsPerMinute);
+  secureApi(api);
+  signInRoutes(api, services, createIdentityProvider(issuer));
+  syncRoutes(api, services, limitRequests);
+  api.register(async (signedIn) => {
     signedIn.decorateRequest('user');
-    signedIn.addHook('onRequest', async (request, reply) => {
-      reply.header('cache-control', 'no-store');
+    signedIn.addHook('onRequest', async (request) => {
       request.user = await authenticate(services, request);
+      await limitRequests(request.user.id);
     });
     for (const addRoutes of SIGNED_IN_ROUTES) addRoutes(signedIn, services);
   });
-  await serveWebApp(app, webRoot);
+}
+
+async function buildApp(services: Services, { webRoot, onRoute }: Options): Promise<FastifyInstance> {
+  const { settings } = services;
+  const app = Fastify({
+    logger: LOGGER,
+    trustProxy: settings.trustProxy,
+    bodyLimit: MOST_BODY_BYTES,
+    // Long enough for the largest upload on a slow line.
+    requestTimeout: 5 * MINUTE,
+    // Once the requests in flight are answered, browsers' spare connections would still keep the server up.
+    forceCloseConnections: true,
+    return503OnClosing: false,
+    frameworkErrors: answerError,
+  });
+  if (onRoute) app.addHook('onRoute', onRoute);
+  app.setErrorHandler(answerError);
+  parseJsonBodies(app);
+  finishBeforeStopping(app, services.wakeups);
+
+  const issuer = settings.signIn === 'demo' ? await serveDemoIssuer(app) : settings.signIn;
+  await app.register(async (api) => serveApi(api, services, issuer));
+  await app.register(async (pages) => {
+    await securePages(pages);
+    pages.get('/health', async () => {
+      await readMeta(services.db, 'epoch');
+      return { ready: true };
+    });
+    await serveWebApp(pages, webRoot);
+  });
   return app;
 }
 
-export async function startServer(
-  settings: Settings,
-  { webRoot, now = Date.now }: { webRoot?: string; now?: () => number } = {},
-): Promise<RunningServer> {
+export async function startServer(settings: Settings, options: Options = {}): Promise<RunningServer> {
   const database = await openDatabase(settings);
-  const services: Services = { ...database, settings, now };
-  const app = await buildApp(settings, services, webRoot);
+  const services: Services = { ...database, settings, now: options.now ?? Date.now };
+  const app = await buildApp(services, options);
 
   const tidy = (): Promise<unknown> =>
-    Promise.all([forgetExpiredSessions(services), forgetOldReceipts(services), sweepMedia(services)]).catch((error) =>
-      app.log.error(error),
-    );
+    Promise.all(TIDYING.map((job) => job(services).catch((error: unknown) => app.log.error(error))));
   const tidying = setInterval(tidy, HOUR);
   const close = async (): Promise<void> => {
     clearInterval(tidying);

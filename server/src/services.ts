@@ -10,10 +10,12 @@ export interface Store {
   cipher: Cipher;
 }
 
+/** Does all of the work or none of it, and resolves once it is on disk. */
+export type Transact = <Result>(work: (transaction: Kysely<Tables>) => Promise<Result>) => Promise<Result>;
+
 export interface Services extends Store {
   settings: Settings;
+  transact: Transact;
   wakeups: Wakeups;
-  /** Changes when the database is replaced, which voids every cursor. */
-  epoch: string;
   now(): number;
 }

@@ -10,13 +10,13 @@ import { startServer } from '../src/server';
 export const CLIENT_ID = 'test-client';
 export const DATABASES = process.env.TEST_DATABASE_URL ? ['SQLite', 'PostgreSQL'] : ['SQLite'];
 
-async function administer(statement) {
+export async function administer(statement) {
   const client = new pg.Client(process.env.TEST_DATABASE_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
-async function newPostgresDatabase() {
+export async function newPostgresDatabase() {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   await administer(`create database ${name}`);
   const url = new URL(process.env.TEST_DATABASE_URL);
@@ -68,6 +68,8 @@ export async function startTestServer({
   database = 'SQLite',
   webRoot = undefined,
   trialDays = 36_500,
+  limits = {},
+  onRoute = undefined,
   ...otherSettings
 } = {}) {
   const { google, idToken } = await startGoogle();
@@ -81,11 +83,13 @@ export async function startTestServer({
     databaseUrl: postgres?.url,
     signIn,
     trialDays,
+    trustProxy: 'loopback',
+    limits: { requestsPerMinute: 1e9, signInsPerMinute: 1e9, heldRequests: 1e9, ...limits },
     ...otherSettings,
   };
   let stoppedAt;
   const now = () => stoppedAt ?? Date.now();
-  const running = await startServer(settings, { now, webRoot });
+  const running = await startServer(settings, { now, webRoot, onRoute });
 
   return {
     ...running,

@@ -1,8 +1,8 @@
 import { once } from 'node:events';
+import { request } from 'node:http';
 import { connect } from 'node:net';
-import { setTimeout as sleep } from 'node:timers/promises';
 import { addDays } from '@pet-care/core';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { startServer } from '../src/server';
 import { TODAY, onEachDatabase } from './each-database';
 import { clientFor, setUpHousehold } from './harness';
@@ -34,14 +34,28 @@ onEachDatabase((server) => {
     });
   });
 
-  test('a server stops at once, though a request is held and a connection is idle', async () => {
+  test('a stopping server answers its held requests and its writes, and waits for no idle connection', async () => {
     const second = await startServer(server.settings, { now: server.now });
-    const client = clientFor(second.url, (await server.signIn('Ann')).token);
-    const held = client.get(`/sync?since=${(await client.get('/sync')).cursor}&wait=25`).catch(() => 'cut');
+    const { ann, pet } = await setUpHousehold(server);
+    const ben = await server.signIn('Ben');
+    const { cursor } = await ben.get('/sync');
+    const held = clientFor(second.url, ben.token).get(`/sync?since=${cursor}&wait=25`);
+    await vi.waitUntil(() => second.services.wakeups.subscriptionsOf(ben.id));
     const idle = connect(Number(new URL(second.url).port), '127.0.0.1').on('error', () => undefined);
     await once(idle, 'connect');
-    await Promise.race([second.close(), sleep(5000).then(() => Promise.reject(new Error('Still running')))]);
-    expect(await held).toBe('cut');
+    const headers = { authorization: `Bearer ${ann.token}`, 'content-type': 'application/json' };
+    const write = request(`${second.url}/pets/${pet.id}`, { method: 'PATCH', headers });
+    write.write('{"name":');
+    await once(second.app.server, 'request');
+
+    const closed = second.close();
+    expect(await held).toMatchObject({ cursor, hasMore: false });
+    expect(await clientFor(second.url).request('GET', '/health')).toMatchObject({
+      status: 503,
+      body: { code: 'stopping' },
+    });
+    const [[response]] = await Promise.all([once(write.end('"Crumb"}'), 'response'), closed]);
+    expect([response.statusCode, (await ann.get(`/pets/${pet.id}`)).name]).toEqual([200, 'Crumb']);
   });
 
   test('a held request with nothing to say ends after its wait', async () => {
@@ -95,9 +109,7 @@ onEachDatabase((server) => {
   test('a cursor from another database starts over', async () => {
     const { ann, household } = await setUpHousehold(server);
     const { cursor } = await ann.get('/sync');
-    const { epoch } = server.services;
-    server.services.epoch = 'restored';
-    onTestFinished(() => void (server.services.epoch = epoch));
+    await server.services.db.updateTable('meta').set({ value: 'restored' }).where('key', '=', 'epoch').execute();
     expect(await ann.get(`/sync?since=${cursor}`)).toMatchObject({
       restarted: [household.id],
       pets: [{ name: 'Biscuit' }],

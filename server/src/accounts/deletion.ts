@@ -20,16 +20,15 @@ export async function holdAccount({ db }: Store, userId: string): Promise<void> 
   if (!held) throw new Refusal(401, 'signed_out', 'Sign in to continue.');
 }
 
-export function deleteAccount(services: Services, userId: string): Promise<void> {
+export async function deleteAccount(services: Services, userId: string): Promise<void> {
   const { cipher, wakeups } = services;
-  return services.db.transaction().execute(async (db) => {
+  const affected = await services.transact(async (db) => {
     const now = toIso(services.now());
     await holdAccount({ db, cipher }, userId);
     // Those that the person has left are included: they still show the name.
     const known = await db.selectFrom('memberships').select('householdId').where('userId', '=', userId).execute();
-    await touchHouseholds(
+    const members = await touchHouseholds(
       { db, cipher },
-      wakeups,
       known.map(({ householdId }) => householdId),
     );
 
@@ -53,6 +52,7 @@ export function deleteAccount(services: Services, userId: string): Promise<void>
       .where('id', '=', userId)
       .execute();
     await db.deleteFrom('sessions').where('userId', '=', userId).execute();
-    await wakeups.announce(db, [userId]);
+    return members;
   });
+  await wakeups.announce([userId, ...affected]);
 }

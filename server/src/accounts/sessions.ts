@@ -2,6 +2,7 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { DAY, Refusal, toIso, type User } from '@pet-care/core';
 import type { FastifyRequest } from 'fastify';
+import { prepared } from '../database/prepared';
 import type { Services } from '../services';
 import type { Identity } from './identity';
 
@@ -14,7 +15,7 @@ declare module 'fastify' {
   }
 }
 
-const tokenHashOf = (request: FastifyRequest): string =>
+export const tokenHashOf = (request: FastifyRequest): string =>
   hash('sha256', /^bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '');
 
 export async function openSession(
@@ -45,34 +46,49 @@ export async function openSession(
   return { token, user: { id, email, displayName, createdAt } };
 }
 
-export async function authenticate(
-  { db, cipher, now }: Services,
-  request: FastifyRequest,
-): Promise<FastifyRequest['user']> {
-  const tokenHash = tokenHashOf(request);
-  const session = await db
+const selectSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
+  db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'displayName', 'expiresAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
-  if (!session || session.expiresAt <= toIso(now())) throw new Refusal(401, 'signed_out', 'Sign in to continue.');
-  if (session.expiresAt < toIso(now() + SESSION_LIFE - DAY)) {
+    .select(['users.id', 'displayName', 'expiresAt as sessionEndsAt'])
+    .where('tokenHash', '=', tokenHash),
+);
+
+/** Refuses a session that wasn't found or has ended, and lengthens one that is in use. */
+export async function requireLiveSession<Session extends { sessionEndsAt: string }>(
+  { db, now }: Services,
+  tokenHash: string,
+  session: Session | undefined,
+): Promise<Session> {
+  const lifeLeft = session ? Date.parse(session.sessionEndsAt) - now() : 0;
+  if (!session || lifeLeft <= 0) throw new Refusal(401, 'signed_out', 'Sign in to continue.');
+  if (lifeLeft < SESSION_LIFE - DAY) {
     await db
       .updateTable('sessions')
       .set({ expiresAt: toIso(now() + SESSION_LIFE) })
       .where('tokenHash', '=', tokenHash)
-      .execute();
+      .execute()
+      // A full disk must not stop people from reading. The next request tries again.
+      .catch(() => undefined);
   }
-  return { id: session.id, displayName: cipher.open(session.displayName) };
+  return session;
 }
 
-export async function revokeSession({ db }: Services, request: FastifyRequest): Promise<void> {
+export async function authenticate(services: Services, request: FastifyRequest): Promise<FastifyRequest['user']> {
+  const tokenHash = tokenHashOf(request);
+  const [session] = await selectSession(services.db, { tokenHash });
+  const { id, displayName } = await requireLiveSession(services, tokenHash, session);
+  return { id, displayName: services.cipher.open(displayName) };
+}
+
+export async function revokeSession({ db, wakeups }: Services, request: FastifyRequest): Promise<void> {
   await db.deleteFrom('sessions').where('tokenHash', '=', tokenHashOf(request)).execute();
+  await wakeups.announce([request.user.id]);
 }
 
-export async function revokeAllSessions({ db }: Services, userId: string): Promise<void> {
+export async function revokeAllSessions({ db, wakeups }: Services, userId: string): Promise<void> {
   await db.deleteFrom('sessions').where('userId', '=', userId).execute();
+  await wakeups.announce([userId]);
 }
 
 export async function forgetExpiredSessions({ db, now }: Services): Promise<void> {

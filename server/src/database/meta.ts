@@ -1,8 +1,13 @@
 import type { Kysely } from 'kysely';
+import { prepared } from './prepared';
 import type { Tables } from './tables';
 
+const selectValue = prepared((db, { key }: { key: string }) =>
+  db.selectFrom('meta').select('value').where('key', '=', key),
+);
+
 export async function readMeta(db: Kysely<Tables>, key: string): Promise<string | undefined> {
-  return (await db.selectFrom('meta').select('value').where('key', '=', key).executeTakeFirst())?.value;
+  return (await selectValue(db, { key }))[0]?.value;
 }
 
 /** Stores the value unless the key has one, and returns whichever stands. */

@@ -30,6 +30,7 @@ export interface Tables extends MediaTables {
     inviteGuesses: Generated<number>;
     inviteGuessesSince: Generated<string>;
   };
+  requestCounts: { minute: string; caller: string; requests: number };
   sessions: { tokenHash: string; userId: string; expiresAt: string };
   households: { id: string; name: Sealed; ownerId: string; timeZone: string; createdAt: string; change: number };
   invites: { householdId: string; code: string; role: Role; expiresAt: string };

@@ -7,13 +7,24 @@ import {
   type DoseRecord,
 } from '@pet-care/core';
 import type { Cipher } from '../database/cipher';
-import { fromThousandths, groupBy, upsert, type Filter } from '../database/queries';
+import { preparedWhere } from '../database/prepared';
+import { fromThousandths, groupById, upsert, type Filter } from '../database/queries';
 import type { Tables } from '../database/tables';
 import type { Store } from '../services';
 import type { Write } from '../writes/transaction';
 
-function actionOfRow(row: Tables['doseActions'], cipher: Cipher): DoseAction {
-  const action: DoseAction = { id: row.id, kind: row.kind, userId: row.userId, actedAt: row.actedAt };
+const selectActions = preparedWhere((db, filter: Filter<'doses'>) =>
+  db
+    .selectFrom(db.selectFrom('doses').selectAll().where(filter).as('dose'))
+    .innerJoin('doseActions as action', 'doseId', 'dose.id')
+    .select(['dose.id', 'householdId', 'taskId', 'date', 'scheduledAt', 'title', 'amount', 'medicationId'])
+    .select(['action.id as actionId', 'kind', 'userId', 'actedAt', 'action.givenAt', 'snoozeUntil', 'note'])
+    .select(['stockTaken', 'closeTo', 'undoneBy', 'undoneAt', 'settledBy', 'settledAt', 'verdict'])
+    .orderBy('position'),
+);
+
+function actionOfRow(row: Awaited<ReturnType<typeof selectActions>>[number], cipher: Cipher): DoseAction {
+  const action: DoseAction = { id: row.actionId, kind: row.kind, userId: row.userId, actedAt: row.actedAt };
   if (row.givenAt) action.givenAt = row.givenAt;
   if (row.snoozeUntil) action.snoozeUntil = row.snoozeUntil;
   if (row.note) action.note = cipher.open(row.note);
@@ -64,25 +75,25 @@ export function rowOfDose(dose: DoseRecord, change: number, cipher: Cipher): Tab
   };
 }
 
-export async function readDoses({ db, cipher }: Store, filter: Filter<'doses'>): Promise<DoseRecord[]> {
-  const matching = db.selectFrom('doses').where(filter);
-  const rows = await matching
-    .select(['id', 'householdId', 'taskId', 'date', 'scheduledAt', 'title', 'amount', 'medicationId'])
-    .execute();
-  if (rows.length === 0) return [];
-  const actionRows = await db
-    .selectFrom('doseActions')
-    .selectAll()
-    .where('doseId', 'in', matching.select('id'))
-    .orderBy('position')
-    .execute();
-  const actionsByDose = groupBy(actionRows, ({ doseId }) => doseId);
-  return rows.map((row) => ({
-    ...row,
-    title: cipher.open(row.title),
-    amount: fromThousandths(row.amount),
-    actions: (actionsByDose.get(row.id) ?? []).map((action) => actionOfRow(action, cipher)),
-  }));
+export async function readDoses<Values>(
+  { db, cipher }: Store,
+  filter: Filter<'doses', Values>,
+  values?: Values,
+): Promise<DoseRecord[]> {
+  return groupById(await selectActions(db, filter, values)).map((rows) => {
+    const [row] = rows;
+    return {
+      id: row.id,
+      householdId: row.householdId,
+      taskId: row.taskId,
+      date: row.date,
+      scheduledAt: row.scheduledAt,
+      title: cipher.open(row.title),
+      amount: fromThousandths(row.amount),
+      medicationId: row.medicationId,
+      actions: rows.map((action) => actionOfRow(action, cipher)),
+    };
+  });
 }
 
 export async function saveDose({ db, cipher, change, records }: Write, dose: DoseRecord): Promise<void> {
@@ -90,11 +101,6 @@ export async function saveDose({ db, cipher, change, records }: Write, dose: Dos
   const stored = records.doseEvents[dose.id]?.actions ?? [];
   for (const [position, action] of dose.actions.entries()) {
     if (stored.includes(action)) continue;
-    const row = rowOfAction(action, dose.id, position, cipher);
-    await db
-      .insertInto('doseActions')
-      .values(row)
-      .onConflict((conflict) => conflict.columns(['doseId', 'id']).doUpdateSet(row))
-      .execute();
+    await upsert(db, 'doseActions', rowOfAction(action, dose.id, position, cipher), ['doseId', 'id']);
   }
 }

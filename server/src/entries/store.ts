@@ -1,6 +1,7 @@
 // Weights, symptoms, documents and appointments are stored alike. Only their free text and lists differ.
-import type { Entry, EntryName, EntryTable } from '@pet-care/core';
+import { ENTRY_TABLES, type Entry, type EntryName, type EntryTable } from '@pet-care/core';
 import type { Sealed } from '../database/cipher';
+import { preparedWhere } from '../database/prepared';
 import { upsert, type Filter } from '../database/queries';
 import type { Store } from '../services';
 import type { Write } from '../writes/transaction';
@@ -12,16 +13,20 @@ const COLUMNS: { [Table in EntryTable]: Record<'sealed' | 'lists', (keyof Entry<
   appointments: { sealed: ['title', 'clinic', 'notes'], lists: [] },
 };
 
-export async function readEntries<Table extends EntryTable>(
+const SELECT = Object.fromEntries(
+  ENTRY_TABLES.map((table) => [
+    table,
+    preparedWhere((db, filter: Filter<EntryTable>) => db.selectFrom(table).selectAll().where(filter)),
+  ]),
+);
+
+export async function readEntries<Table extends EntryTable, Values>(
   { db, cipher }: Store,
   table: Table,
-  filter: Filter<EntryTable>,
+  filter: Filter<EntryTable, Values>,
+  values?: Values,
 ): Promise<Entry<Table>[]> {
-  const rows = await db
-    .selectFrom(table as EntryTable)
-    .selectAll()
-    .where(filter)
-    .execute();
+  const rows = await SELECT[table]!(db, filter, values);
   return rows.map(({ change: _change, ...row }) => {
     const entry: Record<PropertyKey, unknown> = row;
     for (const column of COLUMNS[table].sealed) entry[column] = cipher.open(entry[column] as Sealed | null);

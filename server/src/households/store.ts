@@ -5,42 +5,67 @@ import {
   type Entitlement,
   type Household,
   type Membership,
+  type RecordLists,
   type Records,
 } from '@pet-care/core';
-import { upsert } from '../database/queries';
+import { prepared, preparedWhere } from '../database/prepared';
+import { groupById, upsert, type Filter } from '../database/queries';
 import type { Store } from '../services';
 import type { Write } from '../writes/transaction';
 
-export async function readHouseholds({ db, cipher }: Store, ids: string[]): Promise<Household[]> {
-  const rows = await db
+type Households = Pick<RecordLists, 'households' | 'memberships'>;
+
+const selectMembers = preparedWhere((db, filter: Filter<'households'>) =>
+  db
     .selectFrom('households')
-    .select(['id', 'name', 'ownerId', 'timeZone', 'createdAt'])
-    .where('id', 'in', ids)
-    .execute();
-  return rows.map((row) => ({ ...row, name: cipher.open(row.name) }));
+    .where(filter)
+    .innerJoin('memberships', 'householdId', 'households.id')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['households.id', 'name', 'ownerId', 'timeZone', 'households.createdAt'])
+    .select(['userId', 'role', 'joinedAt', 'leftAt', 'displayName'])
+    .orderBy('joinedAt'),
+);
+
+async function readHouseholds<Values>(
+  { db, cipher }: Store,
+  filter: Filter<'households', Values>,
+  values: Values,
+): Promise<Households> {
+  const rows = await selectMembers(db, filter, values);
+  return {
+    households: groupById(rows).map(([{ id, name, ownerId, timeZone, createdAt }]) => ({
+      id,
+      name: cipher.open(name),
+      ownerId,
+      timeZone,
+      createdAt,
+    })),
+    memberships: rows.map(({ id, userId, role, joinedAt, leftAt, displayName }) => ({
+      id: membershipId(id, userId),
+      householdId: id,
+      userId,
+      role,
+      joinedAt,
+      leftAt,
+      displayName: cipher.open(displayName),
+    })),
+  };
 }
 
-export async function readMemberships({ db, cipher }: Store, householdIds: string[]): Promise<Membership[]> {
-  const rows = await db
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .selectAll('memberships')
-    .select('users.displayName')
-    .where('householdId', 'in', householdIds)
-    .orderBy('joinedAt')
-    .execute();
-  return rows.map((row) => ({
-    ...row,
-    id: membershipId(row.householdId, row.userId),
-    displayName: cipher.open(row.displayName),
-  }));
-}
+const withId: Filter<'households', { id: string }> = (where, { id }) => where('households.id', '=', id);
+
+const withMember: Filter<'households', { userId: string }> = (where, { userId }) =>
+  where(
+    'households.id',
+    'in',
+    where.selectFrom('memberships').select('householdId').where('userId', '=', userId).where('leftAt', 'is', null),
+  );
+
+export const readHouseholdsOf = (store: Store, userId: string): Promise<Households> =>
+  readHouseholds(store, withMember, { userId });
 
 export async function loadHousehold(store: Store, id: string): Promise<Records> {
-  return withRecords(emptyRecords(), {
-    households: await readHouseholds(store, [id]),
-    memberships: await readMemberships(store, [id]),
-  });
+  return withRecords(emptyRecords(), await readHouseholds(store, withId, { id }));
 }
 
 export interface Counter extends Omit<Entitlement, 'status'> {
@@ -48,28 +73,25 @@ export interface Counter extends Omit<Entitlement, 'status'> {
   change: number;
 }
 
-/** The households that a user is in now, each with its change counter and the dates of its owner's entitlement. */
-export function countersOf({ db }: Store, userId: string): Promise<Counter[]> {
-  return db
+const selectCounters = prepared((db, { userId }: { userId: string }) =>
+  db
     .selectFrom('memberships')
     .innerJoin('households', 'households.id', 'memberships.householdId')
     .innerJoin('users', 'users.id', 'households.ownerId')
     .select(['households.id', 'households.change', 'trialEndsAt', 'subscribedUntil as expiresAt'])
     .where('userId', '=', userId)
     .where('leftAt', 'is', null)
-    .orderBy('joinedAt')
-    .execute();
-}
+    .orderBy('joinedAt'),
+);
+
+/** The households that a user is in now, each with its change counter and the dates of its owner's entitlement. */
+export const countersOf = ({ db }: Store, userId: string): Promise<Counter[]> => selectCounters(db, { userId });
 
 export function saveHousehold({ db, cipher, change }: Write, household: Household): Promise<void> {
   return upsert(db, 'households', { ...household, name: cipher.seal(household.name), change });
 }
 
-export async function saveMembership({ db }: Write, membership: Omit<Membership, 'id' | 'displayName'>): Promise<void> {
+export function saveMembership({ db }: Write, membership: Omit<Membership, 'id' | 'displayName'>): Promise<void> {
   const { householdId, userId, role, joinedAt, leftAt } = membership;
-  await db
-    .insertInto('memberships')
-    .values({ householdId, userId, role, joinedAt, leftAt })
-    .onConflict((conflict) => conflict.columns(['householdId', 'userId']).doUpdateSet({ role, joinedAt, leftAt }))
-    .execute();
+  return upsert(db, 'memberships', { householdId, userId, role, joinedAt, leftAt }, ['householdId', 'userId']);
 }

@@ -1,8 +1,9 @@
 // For changes to a person, which reach several households at once.
-import type { Services, Store } from '../services';
+import type { Store } from '../services';
 
-/** Locks the households and raises their counters, so that every member's next sync differs, and wakes the members. */
-export async function touchHouseholds({ db }: Store, wakeups: Services['wakeups'], ids: string[]): Promise<void> {
+/** Locks the households and raises their counters, so that every member's next sync differs. Returns whom to wake. */
+export async function touchHouseholds({ db }: Store, ids: string[]): Promise<string[]> {
+  const userIds: string[] = [];
   // Always in one order, so that two such changes can't each wait for the other.
   for (const id of [...ids].sort()) {
     await db
@@ -16,9 +17,7 @@ export async function touchHouseholds({ db }: Store, wakeups: Services['wakeups'
       .where('householdId', '=', id)
       .where('leftAt', 'is', null)
       .execute();
-    await wakeups.announce(
-      db,
-      members.map(({ userId }) => userId),
-    );
+    userIds.push(...members.map(({ userId }) => userId));
   }
+  return userIds;
 }

@@ -1,10 +1,17 @@
 import type { Pet } from '@pet-care/core';
+import { preparedWhere } from '../database/prepared';
 import { upsert, type Filter } from '../database/queries';
 import type { Store } from '../services';
 import type { Write } from '../writes/transaction';
 
-export async function readPets({ db, cipher }: Store, filter: Filter<'pets'>): Promise<Pet[]> {
-  const rows = await db.selectFrom('pets').selectAll().where(filter).execute();
+const selectPets = preparedWhere((db, filter: Filter<'pets'>) => db.selectFrom('pets').selectAll().where(filter));
+
+export async function readPets<Values>(
+  { db, cipher }: Store,
+  filter: Filter<'pets', Values>,
+  values?: Values,
+): Promise<Pet[]> {
+  const rows = await selectPets(db, filter, values);
   return rows.map(({ change: _change, ...row }) => ({
     ...row,
     name: cipher.open(row.name),

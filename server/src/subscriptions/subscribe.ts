@@ -6,20 +6,20 @@ import { entitlementOf } from './cover';
 export const SUBSCRIPTION_DAYS = 365;
 
 /** Makes a person's subscription end this many days from now, and tells everyone whom it covers. */
-export function subscribe(services: Services, userId: string, days: number): Promise<Entitlement> {
-  return services.db.transaction().execute(async (db) => {
-    const [store, now] = [{ db, cipher: services.cipher }, services.now()];
+export async function subscribe(services: Services, userId: string, days: number): Promise<Entitlement> {
+  const now = services.now();
+  const covered = await services.transact(async (db) => {
     await db
       .updateTable('users')
       .set({ subscribedUntil: toIso(now + days * DAY) })
       .where('id', '=', userId)
       .execute();
     const owned = await db.selectFrom('households').select('id').where('ownerId', '=', userId).execute();
-    await touchHouseholds(
-      store,
-      services.wakeups,
+    return touchHouseholds(
+      { db, cipher: services.cipher },
       owned.map(({ id }) => id),
     );
-    return entitlementOf(store, userId, now);
   });
+  await services.wakeups.announce(covered);
+  return entitlementOf(services, userId, now);
 }

@@ -1,6 +1,8 @@
 // A cursor is opaque to devices. It holds the database's epoch and a position in each household.
-import { badInput } from '@pet-care/core';
+import { hash } from 'node:crypto';
+import { badInput, entitlementAt } from '@pet-care/core';
 import { z } from 'zod';
+import type { Counter } from '../households/store';
 
 const counter = z
   .int()
@@ -14,23 +16,30 @@ const cursorSchema = z.object({
     z.object({
       /** The last change sent. */
       reached: counter,
-      /** Up to here, old doses are left out, and old entries follow after everything else. */
+      /** The counter when the device first synced. Doses and entries up to here are sent apart from the rest. */
       firstSeen: counter,
+      /** While those doses are being sent: the last task whose doses were, or nothing before the first. */
+      lastTask: z.literal('').or(z.guid()).optional(),
       /** The last change whose old entries were sent. */
       backfilled: counter.default(0),
-      /** While the household is expired, its counter. It makes a change of members a change of cursor. */
-      heldAt: counter.optional(),
     }),
   ),
 });
 export type Cursor = z.output<typeof cursorSchema>;
 export type Position = Cursor['households'][string];
 
-export const writeCursor = (cursor: Cursor): string => Buffer.from(JSON.stringify(cursor)).toString('base64url');
+/** Ends the cursor of a device that has everything. While it is still the same, nothing is new. */
+export function sealOf(epoch: string, counters: Counter[], now: number): string {
+  const states = counters.map((each) => `${each.id} ${each.change} ${Object.values(entitlementAt(each, now))}`);
+  return `.${hash('sha256', `${epoch} ${states.sort()}`, 'base64url').slice(0, 22)}`;
+}
+
+export const writeCursor = (cursor: Cursor, seal = ''): string =>
+  Buffer.from(JSON.stringify(cursor)).toString('base64url') + seal;
 
 export function readCursor(since: string): Cursor {
   try {
-    return cursorSchema.parse(JSON.parse(Buffer.from(since, 'base64url').toString()));
+    return cursorSchema.parse(JSON.parse(Buffer.from(since.split('.')[0]!, 'base64url').toString()));
   } catch {
     throw badInput('since', 'This is not a cursor from /sync. Leave it out to start over.');
   }

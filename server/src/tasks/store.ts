@@ -1,39 +1,46 @@
 import type { Revision, Task } from '@pet-care/core';
-import { groupBy, upsert, type Filter } from '../database/queries';
+import { preparedWhere } from '../database/prepared';
+import { groupById, insert, upsert, type Filter } from '../database/queries';
 import type { Store } from '../services';
 import type { Write } from '../writes/transaction';
 
-export async function readTasks({ db, cipher }: Store, filter: Filter<'tasks'>): Promise<Task[]> {
-  const rows = await db.selectFrom('tasks').selectAll().where(filter).execute();
-  if (rows.length === 0) return [];
-  const revisionRows = await db
-    .selectFrom('taskRevisions')
-    .selectAll()
-    .where(
-      'taskId',
-      'in',
-      rows.map(({ id }) => id),
-    )
-    .orderBy('position')
-    .execute();
-  const revisionsByTask = groupBy(revisionRows, ({ taskId }) => taskId);
+const selectRevisions = preparedWhere((db, filter: Filter<'tasks'>) =>
+  db
+    .selectFrom('tasks')
+    .where(filter)
+    .innerJoin('taskRevisions', 'taskId', 'id')
+    .select(['id', 'householdId', 'petId', 'type', 'title', 'instructions', 'persistent', 'nagMinutes'])
+    .select(['minGapMinutes', 'maxPerDay', 'deletedAt', 'effectiveAt', 'timeZone', 'schedule', 'slotIds'])
+    .orderBy('position'),
+);
 
-  return rows.flatMap(({ change: _change, ...row }) => {
-    const revisions = revisionsByTask.get(row.id)?.map(({ effectiveAt, timeZone, schedule, slotIds }): Revision => ({
+export async function readTasks<Values>(
+  { db, cipher }: Store,
+  filter: Filter<'tasks', Values>,
+  values?: Values,
+): Promise<Task[]> {
+  return groupById(await selectRevisions(db, filter, values)).map((rows) => {
+    const revisions = rows.map(({ effectiveAt, timeZone, schedule, slotIds }): Revision => ({
       effectiveAt,
       timeZone,
       schedule: JSON.parse(schedule) as Revision['schedule'],
       slotIds: JSON.parse(slotIds) as Revision['slotIds'],
     }));
-    // Outside a transaction, the task's pet may have been deleted between the two reads.
-    if (!revisions) return [];
+    const [row] = rows;
     return {
-      ...row,
-      ...revisions.at(-1)!.schedule,
+      id: row.id,
+      householdId: row.householdId,
+      petId: row.petId,
+      type: row.type,
       title: cipher.open(row.title),
       instructions: cipher.open(row.instructions),
       persistent: row.persistent === 1,
+      nagMinutes: row.nagMinutes,
+      minGapMinutes: row.minGapMinutes,
+      maxPerDay: row.maxPerDay,
+      deletedAt: row.deletedAt,
       revisions,
+      ...revisions.at(-1)!.schedule,
     };
   });
 }
@@ -56,15 +63,12 @@ export async function saveTask({ db, cipher, change, records }: Write, task: Tas
   });
   for (let position = records.tasks[id]?.revisions.length ?? 0; position < task.revisions.length; position++) {
     const { schedule, slotIds, ...revision } = task.revisions[position]!;
-    await db
-      .insertInto('taskRevisions')
-      .values({
-        ...revision,
-        taskId: id,
-        position,
-        schedule: JSON.stringify(schedule),
-        slotIds: JSON.stringify(slotIds),
-      })
-      .execute();
+    await insert(db, 'taskRevisions', {
+      ...revision,
+      taskId: id,
+      position,
+      schedule: JSON.stringify(schedule),
+      slotIds: JSON.stringify(slotIds),
+    });
   }
 }

@@ -29,7 +29,9 @@ import { writeToHousehold, type Place, type Write } from './transaction';
 
 export interface Serving<Body> {
   locate(id: string, body: Body): Promise<Place>;
-  /** What the decision needs besides the household and the pet's medications and tasks. */
+  /** Whether `load` gives all that the decision needs of the pet. Otherwise its medications and tasks are loaded. */
+  loadsOwn?: boolean;
+  /** What the decision needs besides the household. */
   load?(write: Write, id: string, body: Body): Promise<Partial<RecordLists> & Pick<Situation, 'refilledSinceCount'>>;
   /** Runs once the core has allowed the command. False means that it is a repeat, with nothing to store. */
   admit?(write: Write, changes: Changes, id: string): Promise<boolean>;
@@ -80,7 +82,8 @@ export function serveCommand<Name extends CommandName>(
       request,
       () => serving.locate(id, body),
       async (opened, { petId }) => {
-        const withPet = petId ? await loadPetRecords(opened, opened.records, petId) : opened.records;
+        const withPet =
+          petId && !serving.loadsOwn ? await loadPetRecords(opened, opened.records, petId) : opened.records;
         const extra = (await serving.load?.({ ...opened, records: withPet }, id, body)) ?? {};
         const write = { ...opened, records: withRecords(withPet, extra) };
         const { records, now } = write;

@@ -2,7 +2,10 @@
 import { hash } from 'node:crypto';
 import { DAY, Refusal, badInput, toIso } from '@pet-care/core';
 import type { FastifyRequest } from 'fastify';
+import { prepared } from '../database/prepared';
+import type { Tables } from '../database/tables';
 import type { Services, Store } from '../services';
+import type { Write } from './transaction';
 
 const RECEIPT_LIFE = 90 * DAY;
 
@@ -22,14 +25,34 @@ export function claimOf(request: FastifyRequest): Claim | undefined {
   return { userId: request.user.id, key, fingerprint };
 }
 
+const selectReceipt = prepared((db, { userId, key }: Claim) =>
+  db.selectFrom('receipts').select(['fingerprint', 'reply']).where('userId', '=', userId).where('key', '=', key),
+);
+
+const insertReceipt = prepared((db, receipt: Tables['receipts']) => {
+  const { userId, key, fingerprint, householdId, change, reply, createdAt } = receipt;
+  const survivingPet = db.selectFrom('pets').select('id').where('id', '=', receipt.petId);
+  return db
+    .insertInto('receipts')
+    .values({ userId, key, fingerprint, householdId, petId: survivingPet, change, reply, createdAt });
+});
+
+export async function keepReply(write: Write, claim: Claim, petId: string | undefined, reply: object): Promise<void> {
+  const { db, cipher, householdId, change, now } = write;
+  const sealed = cipher.seal(JSON.stringify(reply));
+  await insertReceipt(db, {
+    ...claim,
+    householdId,
+    petId: petId ?? null,
+    change,
+    reply: sealed,
+    createdAt: toIso(now),
+  });
+}
+
 export async function earlierReply({ db, cipher }: Store, claim: Claim | undefined): Promise<object | undefined> {
   if (!claim) return undefined;
-  const receipt = await db
-    .selectFrom('receipts')
-    .select(['fingerprint', 'reply'])
-    .where('userId', '=', claim.userId)
-    .where('key', '=', claim.key)
-    .executeTakeFirst();
+  const [receipt] = await selectReceipt(db, claim);
   if (receipt && receipt.fingerprint !== claim.fingerprint) {
     throw new Refusal(409, 'key_reused', 'This Idempotency-Key was already used for a different request.');
   }

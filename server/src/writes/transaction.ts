@@ -1,10 +1,11 @@
 // Every write to a household goes through here, one at a time.
-import { may, toIso, type Records } from '@pet-care/core';
+import { currentMembers, may, type Records } from '@pet-care/core';
 import type { FastifyRequest } from 'fastify';
+import { prepared } from '../database/prepared';
 import { loadHousehold } from '../households/store';
 import type { Services, Store } from '../services';
 import { requireCover } from '../subscriptions/cover';
-import { claimOf, earlierReply } from './receipts';
+import { claimOf, earlierReply, keepReply } from './receipts';
 
 export interface Write extends Store {
   householdId: string;
@@ -21,16 +22,17 @@ export interface Place {
   petId?: string;
 }
 
+const raise = prepared((db, { householdId }: Place) =>
+  db
+    .updateTable('households')
+    .set((row) => ({ change: row('change', '+', 1) }))
+    .where('id', '=', householdId)
+    .returning('change'),
+);
+
 /** Raising the counter locks the household until commit, so a cursor never skips a row. */
-async function raiseCounter({ db }: Store, householdId: string, userId: string): Promise<number> {
-  const raise = (): Promise<{ change: number } | undefined> =>
-    db
-      .updateTable('households')
-      .set((row) => ({ change: row('change', '+', 1) }))
-      .where('id', '=', householdId)
-      .returning('change')
-      .executeTakeFirst();
-  const raised = await raise();
+async function raiseCounter({ db }: Store, place: Place, userId: string): Promise<number> {
+  const [raised] = await raise(db, place);
   if (raised) return raised.change;
   // A new household has no row to lock, so two tries at making it take turns on their author.
   await db
@@ -38,7 +40,7 @@ async function raiseCounter({ db }: Store, householdId: string, userId: string):
     .set((row) => ({ createdAt: row.ref('createdAt') }))
     .where('id', '=', userId)
     .execute();
-  return (await raise())?.change ?? 1;
+  return (await raise(db, place))[0]?.change ?? 1;
 }
 
 export async function writeToHousehold(
@@ -59,31 +61,23 @@ export async function writeToHousehold(
   if ('reply' in located) return located.reply;
   const { householdId, petId } = located;
 
-  return services.db.transaction().execute(async (db) => {
+  const { reply, members } = await services.transact(async (db) => {
     const store = { db, cipher: services.cipher };
-    const change = await raiseCounter(store, householdId, userId);
-    const repeated = await earlierReply(store, claim);
-    if (repeated) return repeated;
-
-    const now = services.now();
+    const change = await raiseCounter(store, located, userId);
     const records = await loadHousehold(store, householdId);
+    const members = currentMembers(records, householdId).map((member) => member.userId);
+    const repeated = await earlierReply(store, claim);
+    if (repeated) return { reply: repeated, members };
+
+    const write = { db, cipher: services.cipher, householdId, change, records, now: services.now() };
     // An outsider is left to the rule's own answer, which doesn't reveal that the household exists.
-    if (!evenIfExpired && may(records, householdId, userId, 'care'))
-      await requireCover(store, records.households[householdId]!, now);
-    const reply = await perform({ ...store, householdId, change, records, now }, located);
-    if (claim) {
-      const survivingPet = db
-        .selectFrom('pets')
-        .select('id')
-        .where('id', '=', petId ?? '');
-      const receipt = { ...claim, householdId, petId: survivingPet, change, createdAt: toIso(now) };
-      await db
-        .insertInto('receipts')
-        .values({ ...receipt, reply: store.cipher.seal(JSON.stringify(reply)) })
-        .execute();
+    if (!evenIfExpired && may(records, householdId, userId, 'care')) {
+      await requireCover(store, records.households[householdId]!, write.now);
     }
-    const members = Object.values(records.memberships).filter(({ leftAt }) => !leftAt);
-    await services.wakeups.announce(db, [...new Set([userId, ...members.map((member) => member.userId)])]);
-    return reply;
+    const reply = await perform(write, located);
+    if (claim) await keepReply(write, claim, petId, reply);
+    return { reply, members };
   });
+  void services.wakeups.announce([...new Set([userId, ...members])]);
+  return reply;
 }

@@ -1,0 +1,42 @@
+// PostgreSQL: a pool whose connections plan each statement once.
+import { remembered } from '@pet-care/core';
+import { PostgresDialect, type Dialect, type Kysely, type PostgresPoolClient } from 'kysely';
+import pg from 'pg';
+import type { Transact } from '../services';
+import { fieldNames, namedRows } from './columns';
+import type { Tables } from './tables';
+
+/** A plan stays in the database's memory for as long as its connection lives. */
+const MOST_STATEMENTS = 500;
+
+/** One that lists its rows or ids has a new text for each length of list. */
+const hasList = (sql: string): boolean => /\bin \(\$|\), \(\$/.test(sql);
+
+export function openPostgres(connectionString: string): { dialect: Dialect; transactOn(db: Kysely<Tables>): Transact } {
+  const pool = new pg.Pool({ connectionString, connectionTimeoutMillis: 10_000 });
+  // A connection that breaks fails its query and leaves the pool. Unheard, the event would end the process.
+  pool.on('error', () => undefined).on('connect', (client) => client.on('error', () => undefined));
+
+  const statements = new Map<string, { name?: string; fields?: string[] }>();
+  function statementOf(sql: string, values: unknown[]): { name?: string; fields?: string[] } {
+    if (values.length > 0 && !statements.has(sql) && statements.size < MOST_STATEMENTS && !hasList(sql)) {
+      statements.set(sql, { name: `s${statements.size}` });
+    }
+    return statements.get(sql) ?? {};
+  }
+
+  const planning = remembered((client: pg.PoolClient) => {
+    async function query(text: string, values: unknown[]): Promise<object> {
+      const statement = statementOf(text, values);
+      const result = await client.query({ name: statement.name, text, values, rowMode: 'array' });
+      statement.fields ??= fieldNames(result.fields);
+      return { command: result.command, rowCount: result.rowCount, rows: namedRows(statement.fields, result.rows) };
+    }
+    return { query, release: (destroy) => client.release(destroy) } as PostgresPoolClient;
+  });
+
+  return {
+    dialect: new PostgresDialect({ pool: { connect: () => pool.connect().then(planning), end: () => pool.end() } }),
+    transactOn: (db) => (work) => db.transaction().execute(work),
+  };
+}
