@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import * as field from '../input/fields';
+import { SIGNS, SIGN_TYPES, type SignType } from '../species';
 import { entryIds, entrySchema } from './entry';
 
 export const MOST_SYMPTOM_PHOTOS = 4;
+export const LONGEST_SYMPTOM_SECONDS = 86_400;
 
 export const symptomSchema = entrySchema.extend({
   type: z.string(),
@@ -16,15 +18,28 @@ export const symptomSchema = entrySchema.extend({
 export type Symptom = z.output<typeof symptomSchema>;
 
 export const symptomFields = {
-  type: field.text(40, 'Choose what you noticed.').toLowerCase(),
+  type: field.oneOf(SIGN_TYPES),
   severity: field.orNone(field.wholeNumber(1, 3)),
-  durationSeconds: field.orNone(field.wholeNumber(1, 86_400)),
+  durationSeconds: field.orNone(field.wholeNumber(1, LONGEST_SYMPTOM_SECONDS)),
   occurredAt: field.instant,
   note: field.orNone(field.text(2000)),
   photoKeys: z
     .array(field.id, 'Must be a list.')
     .max(MOST_SYMPTOM_PHOTOS, `Add at most ${MOST_SYMPTOM_PHOTOS} photos.`),
 };
+
+/** What a sign must have and can't have. Any sign may be logged for any pet. */
+export function symptomProblem({
+  type,
+  severity,
+  durationSeconds,
+}: Pick<Symptom, 'severity' | 'durationSeconds'> & { type: SignType }): { field: string; cause: string } | undefined {
+  const { isEvent, takesDuration } = SIGNS[type];
+  if (isEvent && severity !== null) return { field: 'severity', cause: 'A normal event has no severity.' };
+  if (!isEvent && severity === null) return { field: 'severity', cause: 'Choose a severity from 1 to 3.' };
+  if (!takesDuration && durationSeconds !== null)
+    return { field: 'durationSeconds', cause: 'This sign takes no duration.' };
+}
 
 export const newSymptomInput = z.object({
   ...entryIds,

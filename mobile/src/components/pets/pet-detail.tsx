@@ -1,58 +1,62 @@
-import { capitalise, formatDate, type Pet } from '@pet-care/core';
+import type { Pet } from '@pet-care/core';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { MedicineList } from '@/components/medicines/medicine-list';
 import { useMay } from '@/components/shell/use-device';
+import { exportSummary } from '@/components/summary/export-summary';
+import { useHealthPart } from '@/components/symptoms/health-part';
 import { ScheduleList } from '@/components/tasks/schedule-list';
 import { Banner } from '@/components/ui/banner';
 import { Button, IconButton } from '@/components/ui/button';
-import { ListCard, ListRow } from '@/components/ui/card';
-import { Choice } from '@/components/ui/chips';
 import { Column, Row } from '@/components/ui/layout';
-import { Screen, goBack } from '@/components/ui/screen';
+import { LongList } from '@/components/ui/long-list';
+import { Screen } from '@/components/ui/screen';
+import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
+import { useWeightPart } from '@/components/weights/weight-part';
 import { PetBadge, describePet } from './pet-badge';
-import { removePet } from './remove-pet';
+import type { PetPart } from './pet-part';
+import { PetProfile } from './pet-profile';
 
-const PARTS = [
-  ['schedule', 'Schedule'],
-  ['medicines', 'Medicines'],
-  ['profile', 'Profile'],
+const TABS = [
+  [
+    ['schedule', 'Schedule'],
+    ['medicines', 'Medicines'],
+    ['weight', 'Weight'],
+    ['health', 'Health'],
+  ],
+  [
+    ['documents', 'Documents'],
+    ['appointments', 'Appointments'],
+    ['profile', 'Profile'],
+  ],
 ] as const;
+type PartName = (typeof TABS)[number][number][0];
 
-function Profile({ pet, isOwner }: { pet: Pet; isOwner: boolean }): ReactNode {
-  const facts = {
-    'Birth date': pet.birthDate && formatDate(pet.birthDate, 'D MMMM YYYY'),
-    Sex: pet.sex && capitalise(pet.sex),
-    'Microchip ID': pet.microchipId,
-    Allergies: pet.allergies.join(', '),
-    Notes: pet.notes,
+export function PetDetail({ pet, part }: { pet: Pet; part?: string }): ReactNode {
+  const isOwner = useMay(pet.householdId, 'manage');
+  const open = TABS.flat().find(([name]) => name === part)?.[0] ?? 'schedule';
+  const parts: Record<PartName, PetPart> = {
+    schedule: { top: <ScheduleList pet={pet} /> },
+    medicines: { top: <MedicineList petId={pet.id} /> },
+    weight: useWeightPart(pet),
+    health: useHealthPart(pet),
+    documents: { top: null },
+    appointments: { top: null },
+    profile: { top: <PetProfile pet={pet} /> },
   };
-  const remove = async (): Promise<void> => {
-    if (await removePet(pet)) goBack();
-  };
-  return (
+  const { top, rows = [], renderRow } = parts[open];
+
+  const actions = isOwner && (
     <>
-      <ListCard>
-        {Object.entries(facts).map(([name, value]) => (
-          <ListRow key={name} title={name} detail={value || 'Not set'} />
-        ))}
-      </ListCard>
-      {isOwner && <Button label={`Delete ${pet.name}`} icon="trash" look="danger" onPress={remove} />}
+      <Button label="Export PDF" icon="share" look="link" compact onPress={() => exportSummary(pet)} />
+      <IconButton icon="pencil" label="Edit pet" onPress={() => router.push(`/pet/${pet.id}/edit`)} />
     </>
   );
-}
-
-export function PetDetail({ pet }: { pet: Pet }): ReactNode {
-  const [part, setPart] = useState<(typeof PARTS)[number][0]>('schedule');
-  const isOwner = useMay(pet.householdId, 'manage');
-  const edit = isOwner && (
-    <IconButton icon="pencil" label="Edit pet" onPress={() => router.push(`/pet/${pet.id}/edit`)} />
-  );
-  return (
-    <Screen title="" action={edit}>
+  const header = (
+    <Column gap="lg">
       <Row gap="lg">
-        <PetBadge pet={pet} size={80} />
+        <PetBadge pet={pet} size={72} />
         <Column gap="none" grow>
           <Text look="title">{pet.name}</Text>
           <Text colour="muted">{describePet(pet)}</Text>
@@ -61,10 +65,26 @@ export function PetDetail({ pet }: { pet: Pet }): ReactNode {
       {pet.allergies.length > 0 && (
         <Banner tone="danger" icon="info" message={`Allergies: ${pet.allergies.join(', ')}`} />
       )}
-      <Choice label="Section" options={PARTS} value={part} onChange={setPart} />
-      {part === 'schedule' && <ScheduleList pet={pet} />}
-      {part === 'medicines' && <MedicineList petId={pet.id} />}
-      {part === 'profile' && <Profile pet={pet} isOwner={isOwner} />}
+      <Segments
+        label="Section"
+        areTabs
+        groups={TABS}
+        value={open}
+        onChange={(name) => router.setParams({ part: name })}
+      />
+      {top}
+    </Column>
+  );
+  // One list serves every part, so that the tabs keep their place and the keyboard's focus.
+  return (
+    <Screen title="" action={actions} isList>
+      <LongList
+        data={rows}
+        renderItem={({ item, index }) => renderRow?.(item, index) ?? null}
+        keyExtractor={({ id }) => id}
+        getItemType={() => open}
+        ListHeaderComponent={header}
+      />
     </Screen>
   );
 }
