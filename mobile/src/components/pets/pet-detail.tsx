@@ -1,6 +1,8 @@
 import type { Pet } from '@pet-care/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { DocumentList } from '@/components/documents/document-list';
+import { useCachePetFiles } from '@/components/media/use-files';
 import { MedicineList } from '@/components/medicines/medicine-list';
 import { useMay } from '@/components/shell/use-device';
 import { exportSummary } from '@/components/summary/export-summary';
@@ -35,13 +37,14 @@ type PartName = (typeof TABS)[number][number][0];
 
 export function PetDetail({ pet, part }: { pet: Pet; part?: string }): ReactNode {
   const isOwner = useMay(pet.householdId, 'manage');
+  useCachePetFiles(pet);
   const open = TABS.flat().find(([name]) => name === part)?.[0] ?? 'schedule';
   const parts: Record<PartName, PetPart> = {
     schedule: { top: <ScheduleList pet={pet} /> },
     medicines: { top: <MedicineList petId={pet.id} /> },
     weight: useWeightPart(pet),
     health: useHealthPart(pet),
-    documents: { top: null },
+    documents: { top: <DocumentList pet={pet} /> },
     appointments: { top: null },
     profile: { top: <PetProfile pet={pet} /> },
   };

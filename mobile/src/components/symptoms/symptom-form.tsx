@@ -1,7 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { SEVERITY_WORDS, findSign, signLabel, toIso, type Pet, type Symptom } from '@pet-care/core';
+import {
+  MOST_SYMPTOM_PHOTOS,
+  SEVERITY_WORDS,
+  findSign,
+  signLabel,
+  toIso,
+  type Pet,
+  type Symptom,
+} from '@pet-care/core';
 import { useState, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { PhotoField } from '@/components/media/photo-field';
 import { DeleteEntryButton } from '@/components/pets/delete-entry-button';
 import { useHouseholdDay } from '@/components/pets/use-household-day';
 import { currentView } from '@/components/shell/use-device';
@@ -32,6 +41,7 @@ export function SymptomForm({ pet, symptom, type = '' }: { pet: Pet; symptom?: S
     defaultValues: valuesOf(opening, zone),
   });
   const sign = findSign(useWatch({ control: form.control, name: 'type' }));
+  const { field: photos } = useController({ control: form.control, name: 'photoKeys' });
 
   async function save(entry: SymptomEntry): Promise<() => void> {
     if (symptom) {
@@ -63,6 +73,12 @@ export function SymptomForm({ pet, symptom, type = '' }: { pet: Pet; symptom?: S
           <FormPicker name="time" mode="time" label="Time" grow />
         </Row>
         <FormText name="note" label="Note (optional)" multiline />
+        <PhotoField
+          householdId={pet.householdId}
+          value={photos.value}
+          onChange={photos.onChange}
+          most={MOST_SYMPTOM_PHOTOS}
+        />
       </Card>
       {symptom && <DeleteEntryButton noun="entry" command={{ name: 'deleteSymptom', id, body: {} }} />}
     </FormScreen>
