@@ -1,4 +1,5 @@
-const LIBRARIES_SHIPPED_AS_SOURCE = '@gorhom|@shopify/flash-list|lucide-react-native';
+const LIBRARIES_SHIPPED_AS_SOURCE =
+  '@gorhom|@shopify/flash-list|lucide-react-native|react-native-gifted-charts|gifted-charts-core';
 
 // Only the date is simulated. Timers stay real, because the server and its sockets are.
 const REAL_TIMING = [

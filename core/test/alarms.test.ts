@@ -85,7 +85,7 @@ test.each([
   );
   expect(alarms.length).toBeLessThanOrEqual(60);
   expect(firstUncoveredAt).toBeGreaterThan(home.now + DAY);
-  expect(alarms.find(({ id }) => id === 'cover').at).toBe(firstUncoveredAt - 1_800_000);
+  expect(alarms.find(({ kind }) => kind === 'cover').at).toBe(firstUncoveredAt - 1_800_000);
 });
 
 test('a dose months away has its alert, so it rings even if the app is never opened', () => {
@@ -99,7 +99,7 @@ test('rare tasks all get their nags, and a notice comes before the first dose wi
   for (const monthDay of [25, 1]) home.addTask({ repeat: 'monthly', monthDay });
   const alarms = home.alarms({ budget: 60 });
   expect(alarms).toHaveLength(13 + 13 + 1);
-  expect(alarms.at(-1)).toMatchObject({ id: 'cover', at: at('2027-02-25T07:30Z') });
+  expect(alarms.at(-1)).toMatchObject({ kind: 'cover', at: at('2027-02-25T07:30Z') });
 });
 
 test('a snooze rings even if the dose becomes missed first', () => {

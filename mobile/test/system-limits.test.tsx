@@ -50,7 +50,7 @@ onAndroid('on Android', () => {
   test('opening the app after a force stop arms each alarm again, once', async () => {
     const { phone } = await setUpHome();
     const before = phone.notifications.armedTimes();
-    phone.forceStop();
+    phone.wipeAlarms();
     expect(phone.notifications.armedTimes()).toEqual([]);
 
     await phone.open();

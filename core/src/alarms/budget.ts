@@ -1,9 +1,12 @@
 // Phones hold few alarms. This picks the rings that matter most, and packs them into notifications.
 import { DAY } from '../time/calendar';
+import type { AppointmentRing } from './appointments';
 import { MOST_NAGS, type RingingDose } from './rings';
 
 /** Past this many doses in 24 h, first alerts on the same minute share a notification, as nags always do. */
 const MOST_SEPARATE_ALERTS = 20;
+/** The alerts of this many appointments come before every dose. */
+const FIRST_APPOINTMENTS = 5;
 
 export interface Slot {
   id: string;
@@ -14,13 +17,19 @@ export interface Slot {
 
 export interface Selection {
   slots: Slot[];
+  appointments: AppointmentRing[];
   /** The time of each dose's last nag that found a place. */
   lastNagAt: Map<RingingDose, number>;
-  /** The soonest dose that lacks its alert or its first nag. */
-  firstUncovered?: RingingDose;
+  /** The soonest alert that has no place, or whose first nag has none. */
+  uncoveredAt?: number;
 }
 
-export function selectRings(doses: RingingDose[], now: number, budget: number): Selection {
+export function selectRings(
+  doses: RingingDose[],
+  appointments: AppointmentRing[][],
+  now: number,
+  budget: number,
+): Selection {
   const dueSoon = doses.filter(({ dueAt }) => dueAt <= now + DAY);
   const later = doses.slice(dueSoon.length).filter(({ isPastPlan }) => !isPastPlan);
   const nextDueAt = doses.find(({ dueAt }) => dueAt > now)?.dueAt ?? now;
@@ -31,9 +40,21 @@ export function selectRings(doses: RingingDose[], now: number, budget: number): 
   const nagged = new Set<RingingDose>();
   const lastNagAt = new Map<RingingDose, number>();
 
+  const placedAppointments: AppointmentRing[] = [];
+  const waitingAppointments = appointments
+    .slice(FIRST_APPOINTMENTS)
+    .flat()
+    .sort((a, b) => a.at - b.at);
+  const hasRoom = (): boolean => slots.size + placedAppointments.length < budget;
+
+  function appointmentsUntil(instant: number): void {
+    while (hasRoom() && waitingAppointments[0] && waitingAppointments[0].at <= instant) {
+      placedAppointments.push(waitingAppointments.shift()!);
+    }
+  }
+
   function place(key: string | number, at: number, isNag: boolean, dose: RingingDose): boolean {
-    if (!slots.has(key) && slots.size < budget)
-      slots.set(key, { id: isNag ? `nag:${at}` : `${key}`, at, isNag, doses: [] });
+    if (!slots.has(key) && hasRoom()) slots.set(key, { id: isNag ? `nag:${at}` : `${key}`, at, isNag, doses: [] });
     const slot = slots.get(key);
     if (slot && !slot.doses.includes(dose)) slot.doses.push(dose);
     return !!slot;
@@ -55,7 +76,9 @@ export function selectRings(doses: RingingDose[], now: number, budget: number): 
     for (let index = 0; index < count; index++) for (const dose of group) nag(dose, index);
   }
 
+  placedAppointments.push(...appointments.slice(0, FIRST_APPOINTMENTS).flat());
   dueSoon.forEach(alert);
+  appointmentsUntil(now + DAY);
   nagInTurn(dueSoon, 2);
   nagInTurn(
     doses.filter(({ dueAt }) => dueAt <= nextDueAt),
@@ -68,13 +91,17 @@ export function selectRings(doses: RingingDose[], now: number, budget: number): 
     alert(dose);
   }
   for (const dose of later) {
+    appointmentsUntil(dose.dueAt);
     alert(dose);
     nag(dose, 0);
   }
+  appointmentsUntil(Infinity);
   for (const dose of [...dueSoon, ...later]) nagInTurn([dose], MOST_NAGS);
 
-  const firstUncovered = doses.find(
+  const uncoveredDose = doses.find(
     (dose) => dose.alertAt && (!alerted.has(dose) || (dose.nagsAt.length > 0 && !nagged.has(dose))),
   );
-  return { slots: [...slots.values()], lastNagAt, firstUncovered };
+  const gaps = [uncoveredDose?.alertAt, waitingAppointments[0]?.at].filter((at) => at !== undefined);
+  const uncoveredAt = gaps.length > 0 ? Math.min(...gaps) : undefined;
+  return { slots: [...slots.values()], appointments: placedAppointments, lastNagAt, uncoveredAt };
 }

@@ -1,2 +1,6 @@
+export * from './alarm';
+export * from './ids';
+export * from './past';
 export * from './plan';
-export { wantsAnswer } from './rings';
+export * from './settings';
+export { NOT_BEING_SHARED } from './wording';

@@ -1,147 +1,51 @@
-// Alarms on phones. This is the only file that knows notifee.
-import notifee, {
-  AlarmType,
-  AndroidCategory,
-  AndroidImportance,
-  AndroidNotificationSetting,
-  AndroidStyle,
-  AndroidVisibility,
-  AuthorizationStatus,
-  EventType,
-  TriggerType,
-  type Event,
-  type Notification,
-} from '@notifee/react-native';
-import { LOCK_SCREEN_SNOOZE_MINUTES, MISSED_AFTER, type Alarm } from '@pet-care/core';
-import { Linking, Platform } from 'react-native';
-import type { AlarmAccess, AlarmEvent, AlarmSystem, HeldAlarm, Message } from '@/state/ports';
-
-const CHANNELS = [
-  { id: 'doses', name: 'Doses and care', importance: AndroidImportance.HIGH, sound: 'default' },
-  { id: 'notices', name: 'Warnings and answers', importance: AndroidImportance.HIGH, sound: 'default' },
-];
-
-type Buttons = Pick<Alarm, 'buttons' | 'isShared'>;
-
-function buttonsOf({ buttons, isShared }: Buttons): { id: string; title: string }[] {
-  const isForOne = buttons === 'medicine' || buttons === 'chore';
-  const answers = [
-    { id: 'taken', title: buttons === 'chore' ? 'Done' : 'Taken' },
-    { id: 'snooze', title: `Snooze ${LOCK_SCREEN_SNOOZE_MINUTES} min` },
-  ];
-  return [...(isForOne ? answers : []), ...(isShared ? [{ id: 'check', title: 'Check' }] : [])];
-}
-
-const categoryOf = ({ buttons, isShared }: Buttons): string => `${buttons}${isShared ? '-shared' : ''}`;
-
-const CATEGORIES = (['medicine', 'chore', 'several', 'none'] as const)
-  .flatMap((buttons) => [true, false].map((isShared) => ({ buttons, isShared })))
-  .map((kind) => ({ id: categoryOf(kind), actions: buttonsOf(kind) }));
-
-let prepared: Promise<unknown> | undefined;
-
-function prepare(): Promise<unknown> {
-  prepared ??= Promise.all([notifee.createChannels(CHANNELS), notifee.setNotificationCategories(CATEGORIES)]);
-  return prepared.catch((error: unknown) => {
-    prepared = undefined;
-    throw error;
-  });
-}
-
-/** Android reads a notification's text as HTML, and iOS doesn't. */
-function asPlainText(text: string): string {
-  if (Platform.OS !== 'android') return text;
-  return text.replaceAll('&', '&amp;').replaceAll('<', '&lt;').replaceAll('>', '&gt;').replaceAll('\n', '<br>');
-}
-
-function notificationOf({ id, title, body }: Message, channelId: string): Notification {
-  return {
-    id,
-    title: asPlainText(title),
-    body: asPlainText(body),
-    android: {
-      channelId,
-      pressAction: { id: 'default' },
-      style: { type: AndroidStyle.BIGTEXT, text: asPlainText(body) },
-      // A private notification hides its buttons on the lock screen.
-      visibility: AndroidVisibility.PUBLIC,
-    },
-    ios: { sound: 'default', interruptionLevel: 'timeSensitive' },
-  };
-}
-
-function heldAlarm({ id, data }: Notification = {}): HeldAlarm[] {
-  if (!id || typeof data?.signature !== 'string') return [];
-  return [
-    { id, at: Number(data.at), doseIds: String(data.doseIds).split(' ').filter(Boolean), signature: data.signature },
-  ];
-}
+// Alarms on phones. Only this file and the notifee folder know the library.
+import notifee, { AlarmType, EventType, TriggerType, type Event } from '@notifee/react-native';
+import { capitalise, type Alarm } from '@pet-care/core';
+import type { AlarmEvent, AlarmSystem } from '@/state/ports';
+import { alarmNotification, heldAlarm, messageNotification, prepare } from './notifee/notifications';
+import { system } from './notifee/system';
 
 /** Without the exact-alarm permission, notifee accepts an exact alarm and arms nothing. */
-function alarmType({ isPersistent }: Alarm, access: AlarmAccess): AlarmType {
-  if (access !== 'granted') return AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+function alarmType({ isPersistent }: Alarm, mayBeExact: boolean): AlarmType {
+  if (!mayBeExact) return AlarmType.SET_AND_ALLOW_WHILE_IDLE;
   return isPersistent ? AlarmType.SET_ALARM_CLOCK : AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE;
 }
 
-async function access(): Promise<AlarmAccess> {
-  await prepare();
-  const { authorizationStatus, android } = await notifee.getNotificationSettings();
-  if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'unasked';
-  if (authorizationStatus === AuthorizationStatus.DENIED || (await notifee.isChannelBlocked('doses'))) return 'blocked';
-  return android.alarm === AndroidNotificationSetting.DISABLED ? 'inexact' : 'granted';
-}
-
 export const alarms: AlarmSystem = {
-  budget: Platform.OS === 'ios' ? 60 : 300,
-  access,
-
-  async requestAccess() {
-    const before = await access();
-    if (before === 'inexact') return notifee.openAlarmPermissionSettings();
-    // Android reports "denied" before it has ever asked, so asking always comes first.
-    await notifee.requestPermission();
-    if (before === 'blocked' && (await access()) === 'blocked') await Linking.openSettings();
-  },
+  ...system,
+  inspect: (sounds) => prepare().then(() => system.inspect(sounds)),
 
   scheduled: async () =>
     (await notifee.getTriggerNotifications()).flatMap(({ notification }) => heldAlarm(notification)),
   displayed: async () =>
     (await notifee.getDisplayedNotifications()).flatMap(({ notification }) => heldAlarm(notification)),
 
-  async schedule(alarm, signature, granted) {
-    const base = notificationOf(alarm, 'doses');
-    const notification: Notification = {
-      ...base,
-      data: { at: String(alarm.at), doseIds: alarm.doseIds.join(' '), signature },
-      android: {
-        ...base.android,
-        category: AndroidCategory.REMINDER,
-        timeoutAfter: MISSED_AFTER,
-        actions: buttonsOf(alarm).map(({ id, title }) => ({ title, pressAction: { id } })),
-      },
-      ios: { ...base.ios, categoryId: categoryOf(alarm) },
-    };
-    const alarmManager = { type: alarmType(alarm, granted) };
-    await notifee.createTriggerNotification(notification, {
+  async schedule(alarm, signature, mayBeExact) {
+    await notifee.createTriggerNotification(alarmNotification(alarm, signature), {
       type: TriggerType.TIMESTAMP,
       // iOS drops milliseconds, and an alarm that rang early would be set again.
       timestamp: Math.ceil(alarm.at / 1000) * 1000,
-      alarmManager,
+      alarmManager: { type: alarmType(alarm, mayBeExact) },
     });
   },
 
   remove: (ids) => notifee.cancelAllNotifications(ids),
+  clear: () => notifee.cancelAllNotifications(),
 
   async show(message) {
     await prepare();
-    await notifee.displayNotification(notificationOf(message, 'notices'));
+    await notifee.displayNotification(messageNotification(message));
   },
+
+  // As a notification, so that it is as loud as the reminders will be.
+  play: (sound) =>
+    alarms.show({ id: 'sound', title: capitalise(sound), body: 'Reminders will sound like this.', sound }),
 };
 
 function eventOf({ type, detail }: Event): AlarmEvent | undefined {
   const [alarm] = heldAlarm(detail.notification);
   const kind = detail.pressAction?.id;
-  if (type === EventType.PRESS) return { kind: 'opened' };
+  if (type === EventType.PRESS) return { kind: 'opened', appointmentId: alarm?.appointmentId };
   if (!alarm) return undefined;
   if (type === EventType.DELIVERED) return { kind: 'delivered' };
   const isButton = type === EventType.ACTION_PRESS && (kind === 'taken' || kind === 'snooze' || kind === 'check');
@@ -155,4 +59,8 @@ export function onAlarmEvent(handler: (event: AlarmEvent) => Promise<void>): voi
   };
   notifee.onBackgroundEvent(handle);
   notifee.onForegroundEvent((event) => void handle(event));
+  // The tap that started the app may have come before these listeners. Opening twice does no harm.
+  void notifee.getInitialNotification().then((detail) => {
+    if (detail?.pressAction?.id === 'default') void handle({ type: EventType.PRESS, detail });
+  });
 }

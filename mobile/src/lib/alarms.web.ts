@@ -1,26 +1,26 @@
 // Alarms in a browser, which can't schedule notifications. They ring only while the tab is open.
-import type { Alarm } from '@pet-care/core';
+import type { Alarm, Sound } from '@pet-care/core';
 import type { AlarmEvent, AlarmSystem, Message } from '@/state/ports';
 import { ringing, stopRinging } from './ringing';
 
 /** Long timers stop while a computer sleeps, so the clock is read this often instead. */
 const CHECK_INTERVAL = 1000;
-const CHIME_NOTES = [880, 1175];
+const FINDINGS = { granted: 'passed', default: 'unasked', denied: 'failed' } as const;
 
 const waiting = new Map<string, Alarm & { signature: string }>();
 const notifications = new Map<string, Notification>();
+const players = new Map<string, HTMLAudioElement>();
 let handler: (event: AlarmEvent) => Promise<void> = async () => undefined;
-let audio: AudioContext | undefined;
 
 const permission = (): NotificationPermission => globalThis.Notification?.permission ?? 'denied';
 
-function notify({ id, title, body }: Message): void {
+function notify({ id, title, body, appointmentId }: Message & Pick<Alarm, 'appointmentId'>): void {
   if (permission() !== 'granted') return;
   try {
     const notification = new Notification(title, { body, tag: id, requireInteraction: true });
     notification.onclick = () => {
       window.focus();
-      void handler({ kind: 'opened' });
+      void handler({ kind: 'opened', appointmentId });
     };
     notifications.set(id, notification);
   } catch {
@@ -28,19 +28,18 @@ function notify({ id, title, body }: Message): void {
   }
 }
 
-function chime(): void {
-  // Browsers play nothing until the page has been touched.
-  if (!navigator.userActivation?.hasBeenActive) return;
-  audio ??= new AudioContext();
-  for (const [index, frequency] of CHIME_NOTES.entries()) {
-    const start = audio.currentTime + index * 0.2;
-    const volume = new GainNode(audio, { gain: 0.2 });
-    volume.gain.setTargetAtTime(0, start, 0.15);
-    const note = new OscillatorNode(audio, { frequency });
-    note.connect(volume).connect(audio.destination);
-    note.start(start);
-    note.stop(start + 0.8);
-  }
+/** Making a player loads its sound, which must happen while there is still a connection. */
+function playerOf(sound: Sound): HTMLAudioElement {
+  const address = `/sounds/${sound === 'default' ? 'chime' : sound}.wav`;
+  const player = players.get(address) ?? new Audio(address);
+  players.set(address, player);
+  return player;
+}
+
+async function play(sound: Sound): Promise<void> {
+  const player = playerOf(sound);
+  player.currentTime = 0;
+  await player.play();
 }
 
 function ringWhatIsDue(): void {
@@ -48,25 +47,35 @@ function ringWhatIsDue(): void {
   if (due.length === 0) return;
   for (const alarm of due) waiting.delete(alarm.id);
   // An open tab refills its own alarms, so it needs no notice that they are running out.
-  const forDoses = due.filter(({ doseIds }) => doseIds.length > 0);
-  forDoses.forEach(notify);
-  ringing.setState(({ alarms: shown }) => ({ alarms: [...shown, ...forDoses] }));
-  if (forDoses.length > 0) chime();
+  const heard = due.filter(({ kind }) => kind !== 'cover');
+  heard.forEach(notify);
+  ringing.setState(({ alarms: shown }) => ({ alarms: [...shown, ...heard] }));
+  // Browsers refuse to play until the page has been touched.
+  if (heard[0]) play(heard[0].sound).catch(() => undefined);
   void handler({ kind: 'delivered' });
 }
 
 export const alarms: AlarmSystem = {
   budget: 300,
-  access: async () => (({ granted: 'granted', default: 'unasked', denied: 'blocked' }) as const)[permission()],
-  requestAccess: async () => void (await globalThis.Notification?.requestPermission()),
+  inspect: async () => ({ permission: FINDINGS[permission()] }),
+  fix: async () => void (await globalThis.Notification?.requestPermission()),
   scheduled: async () => [...waiting.values()],
   displayed: async () => ringing.getState().alarms.map((alarm) => ({ ...alarm, signature: '' })),
-  schedule: async (alarm, signature) => void waiting.set(alarm.id, { ...alarm, signature }),
+  async schedule(alarm, signature) {
+    playerOf(alarm.sound);
+    waiting.set(alarm.id, { ...alarm, signature });
+  },
   async remove(ids) {
     for (const id of ids) waiting.delete(id);
     stopRinging(ids);
   },
+  async clear() {
+    waiting.clear();
+    ringing.setState({ alarms: [] });
+    for (const notification of notifications.values()) notification.close();
+  },
   show: async (message) => notify(message),
+  play,
 };
 
 export function onAlarmEvent(given: (event: AlarmEvent) => Promise<void>): void {

@@ -32,7 +32,8 @@ export async function claimSavedData(_onLost: () => void): Promise<void> {
 
 export const takeOver: (() => void) | undefined = undefined;
 
-export const alarmHelp: { limit?: string; whenBlocked: string; canAskAgain: boolean } = {
+export const alarmHelp: { limit?: string; whenBlocked: string; whileTesting?: string; canAskAgain: boolean } = {
   whenBlocked: "Reminders can't ring on this phone. Tasks still show here.",
+  whileTesting: 'Lock the phone now, to hear it as you would a real one.',
   canAskAgain: true,
 };

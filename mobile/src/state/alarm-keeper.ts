@@ -1,21 +1,24 @@
 // One serial step that makes the system's alarms match the plan.
 import {
   MINUTE,
-  findDose,
-  wantsAnswer,
-  isRunning,
-  noticesFor,
+  coverNotice,
+  mayHearFromOthers,
+  plainAlarm,
   planAlarms,
+  soundsInUse,
+  stillWanted,
+  withDistinctHashes,
   type Alarm,
-  type Records,
 } from '@pet-care/core';
-import { activeUser, type Device } from './device';
-import type { HeldAlarm } from './ports';
-import { saveNotices } from './saved-data';
+import { announceNotices } from './alarm-notices';
+import { update, type Device } from './device';
+import type { Findings, HeldAlarm } from './ports';
 import { coalesced } from './turns';
 
 /** Alerts say when the phone last checked. An older time is safe, so they are rewritten for it only this often. */
 const RESTAMP_AFTER = 15 * MINUTE;
+export const TEST_ALARM_SECONDS = 10;
+const GUARD_ID = 'cover:interrupted';
 
 export interface AlarmKeeper {
   match(): Promise<void>;
@@ -23,24 +26,20 @@ export interface AlarmKeeper {
   rearmAll(): void;
   /** Has the next match write the latest sync time into the alerts. */
   restamp(): void;
+  /** Has the next match silence these doses before it does anything else. */
   noteSettled(doseIds: string[]): void;
+  /** Sets an alarm as a dose's would be set, a few seconds ahead. */
+  ringTest(): Promise<void>;
 }
 
-function isAwaited(records: Records, doseId: string, now: number): boolean {
-  const dose = findDose(records, doseId, now);
-  if (!dose || !wantsAnswer(dose, now) || !isRunning(records, records.tasks[dose.taskId]!, now)) return false;
-  return dose.snoozeUntil ? Date.parse(dose.snoozeUntil) <= now : !dose.untracked;
-}
+const mayBeExact = ({ exact }: Findings): boolean => exact !== 'failed';
 
-/** Of the alarms whose time has come, each dose that is still awaited keeps its newest. */
-function stillWanted(records: Records, past: HeldAlarm[], now: number): Set<string> {
-  const wanted = new Set<string>();
-  const covered = new Set<string>();
-  for (const alarm of [...past].sort((a, b) => b.at - a.at)) {
-    if (alarm.doseIds.some((id) => !covered.has(id) && isAwaited(records, id, now))) wanted.add(alarm.id);
-    for (const id of alarm.doseIds) covered.add(id);
-  }
-  return wanted;
+/** The system may freeze the app halfway through a change. This notice stands before the first alert yet to be set. */
+function guardFor(plan: Alarm[], scheduled: HeldAlarm[], now: number): Alarm | undefined {
+  const heldIds = new Set(scheduled.map(({ id }) => id));
+  const missing = plan.find(({ id, kind }) => kind !== 'nag' && !heldIds.has(id));
+  const notice = missing && coverNotice(missing.at, now);
+  return notice && { ...notice, id: GUARD_ID };
 }
 
 export function createAlarmKeeper(device: Device): AlarmKeeper {
@@ -52,63 +51,75 @@ export function createAlarmKeeper(device: Device): AlarmKeeper {
 
   async function matchAlarms(): Promise<void> {
     for (const doseId of settledIds.splice(0)) await ports.push.cancelNags(doseId);
-    const [access, scheduled, displayed] = await Promise.all([alarms.access(), alarms.scheduled(), alarms.displayed()]);
-    const { records, syncedAt, isOpen, alarmAccess } = store.getState();
-    if (access !== alarmAccess) store.setState({ alarmAccess: access });
+    const [findings, scheduled, displayed] = await Promise.all([
+      alarms.inspect(soundsInUse(store.getState().preferences.alarms)),
+      alarms.scheduled(),
+      alarms.displayed(),
+    ]);
+    const { records, preferences, syncedAt, isOpen } = store.getState();
     if (knownAt === null || syncedAt === null || Math.abs(syncedAt - knownAt) >= RESTAMP_AFTER) knownAt = syncedAt;
 
     const now = ports.now();
     const deviceZone = ports.timeZone();
-    const plan = planAlarms({ records, now, budget: alarms.budget, knownAt, deviceZone });
-    // The system may be late with an alarm, and removing it then would lose the ring.
-    const late = scheduled.filter(({ at, doseIds }) => at <= now && doseIds.every((id) => isAwaited(records, id, now)));
-    const wanted = stillWanted(records, [...displayed, ...late], now);
-    for (const { id } of plan) wanted.add(id);
-    const removable = [...scheduled, ...displayed.filter(({ doseIds }) => isOpen || doseIds.length > 0)];
+    const situation = { records, choices: preferences.alarms, now };
+    const late = scheduled.filter(({ at }) => at <= now);
+    const past = stillWanted(situation, displayed, late);
+    const budget = alarms.budget - past.filter((alarm) => late.includes(alarm)).length;
+    const pastIds = past.filter(({ at }) => at <= now).map(({ id }) => id);
+    const plan = withDistinctHashes(planAlarms({ ...situation, budget, knownAt, deviceZone }), pastIds);
+    update(device, { alarmFindings: findings, alarmsSetUntil: plan.find(({ kind }) => kind === 'cover')?.at ?? null });
+
+    let hasAlarmTrouble = false;
+    // iOS keeps clock times and not instants, so a new zone must set every alarm again.
+    const signatureOf = (alarm: Alarm): string => JSON.stringify([alarm, deviceZone, mayBeExact(findings)]);
+    const set = (alarm: Alarm): Promise<unknown> =>
+      alarms
+        .schedule(alarm, signatureOf(alarm), mayBeExact(findings))
+        .catch(() => (hasAlarmTrouble ||= alarm.at > ports.now()));
+
+    const guard = guardFor(plan, scheduled, now);
+    if (guard) await set(guard);
+
+    const wanted = new Set([...past, ...plan, ...(guard ? [guard] : [])].map(({ id }) => id));
+    const removable = [
+      ...scheduled.filter(({ kind }) => kind !== 'test'),
+      ...displayed.filter(({ kind }) => kind !== 'test' && (isOpen || kind !== 'cover')),
+    ];
     const unwanted = removable.map(({ id }) => id).filter((id) => !wanted.has(id));
-    // Removing comes first: iOS drops alarms past its limit, and may freeze the app at any point.
+    // Removing comes before adding, because iOS drops alarms past its limit.
     if (unwanted.length > 0) await alarms.remove(unwanted);
 
-    // iOS keeps clock times and not instants, so a new zone must set every alarm again.
-    const signatureOf = (alarm: Alarm): string => JSON.stringify([alarm, deviceZone, access]);
     const signatures = new Set(mustRearm ? [] : scheduled.map(({ signature }) => signature));
     mustRearm = false;
-    let hasAlarmTrouble = false;
-    for (const alarm of plan) {
-      const signature = signatureOf(alarm);
-      if (signatures.has(signature)) continue;
-      await alarms.schedule(alarm, signature, access).catch(() => (hasAlarmTrouble ||= alarm.at > ports.now()));
-    }
-    if (hasAlarmTrouble !== store.getState().hasAlarmTrouble) store.setState({ hasAlarmTrouble });
+    for (const alarm of plan) if (!signatures.has(signatureOf(alarm))) await set(alarm);
+    if (guard && !hasAlarmTrouble) await alarms.remove([GUARD_ID]);
+    update(device, { hasAlarmTrouble });
   }
 
-  /** A notice is announced once while it stands. Once it has gone, as after a refill, it can be announced anew. */
-  const announceNotices = (): Promise<void> =>
-    device.inTurn(async () => {
-      const user = activeUser(device);
-      if (!user) return;
-      const { records, announcedNotices, dismissedNotices } = store.getState();
-      const notices = noticesFor(records, user.id, ports.now());
-      const ids = notices.map(({ id }) => id);
-      const fresh = notices.filter(({ id }) => !announcedNotices.includes(id));
-      if (fresh.length === 0 && ids.length === announcedNotices.length) return;
-      for (const { id, title, body } of fresh) await alarms.show({ id, title, body });
-      store.setState({ announcedNotices: ids, dismissedNotices: dismissedNotices.filter((id) => ids.includes(id)) });
-      await saveNotices(ports.storage, user.id, store.getState()).catch(() =>
-        store.setState({ hasStorageTrouble: true }),
-      );
-    });
+  async function matchConnection(): Promise<void> {
+    const { preferences, records, needsSignIn } = store.getState();
+    const isWanted = !!preferences.stayConnected && !needsSignIn && mayHearFromOthers(records);
+    update(device, { isStayingConnected: !!(await alarms.stayConnected?.(isWanted)) });
+  }
 
   return {
     match: coalesced(async () => {
       // Data that can't be read is not data that says "no alarms".
       if (store.getState().phase !== 'ready') return;
       await matchAlarms()
-        .then(announceNotices)
-        .catch(() => store.setState({ hasAlarmTrouble: true }));
+        .then(matchConnection)
+        .then(() => announceNotices(device))
+        .catch(() => update(device, { hasAlarmTrouble: true }));
     }),
     rearmAll: () => void (mustRearm = true),
     restamp: () => void (knownAt = null),
     noteSettled: (doseIds) => void (settledIds = [...settledIds, ...doseIds]),
+
+    async ringTest() {
+      const words = { title: 'Test reminder', body: 'Reminders can ring on this device.' };
+      const test = plainAlarm({ id: 'test', kind: 'test', at: ports.now() + TEST_ALARM_SECONDS * 1000, ...words });
+      await alarms.remove([test.id]);
+      await alarms.schedule(test, '', mayBeExact(store.getState().alarmFindings));
+    },
   };
 }

@@ -1,7 +1,7 @@
 // One device's state, and what the engine's parts share.
 import { emptyRecords, preferencesSchema, type Preferences, type Records, type User } from '@pet-care/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { AlarmAccess, Message, Ports } from './ports';
+import type { Findings, Message, Ports } from './ports';
 import type { QueuedWrite } from './queued-write';
 import { oneAtATime } from './turns';
 
@@ -30,7 +30,13 @@ export interface DeviceState extends UserData {
   now: number;
   connection: 'checking' | 'live' | 'offline';
   isOpen: boolean;
-  alarmAccess: AlarmAccess;
+  /** The system keeps the app running and listening while it is closed. */
+  isStayingConnected: boolean;
+  alarmFindings: Findings;
+  /** When the alarms that are set run out. Null if none lies beyond them. */
+  alarmsSetUntil: number | null;
+  /** A notification was tapped, and the screens haven't yet gone to what it is about. */
+  opened: { appointmentId?: string } | null;
   hasAlarmTrouble: boolean;
   hasStorageTrouble: boolean;
   /** The server's latest word on something that this user did, such as "Already given". */
@@ -65,12 +71,22 @@ export function createDevice(ports: Ports): Device {
     now: ports.now(),
     connection: 'checking',
     isOpen: false,
-    alarmAccess: 'granted',
+    isStayingConnected: false,
+    alarmFindings: {},
+    alarmsSetUntil: null,
+    opened: null,
     hasAlarmTrouble: false,
     hasStorageTrouble: false,
     answer: null,
   }));
   return { ports, store, inTurn: oneAtATime() };
+}
+
+/** Sets small plain values, and redraws nothing if they are as they were. */
+export function update({ store }: Device, part: Partial<DeviceState>): void {
+  const before = store.getState();
+  const names = Object.keys(part) as (keyof DeviceState)[];
+  if (names.some((name) => JSON.stringify(part[name]) !== JSON.stringify(before[name]))) store.setState(part);
 }
 
 /** The user whose data this device may touch now. An answer that arrives for anyone else is dropped. */

@@ -1,23 +1,22 @@
 // One device's engine. It is plain TypeScript behind ports, so it runs with no screen and several run in one test.
-import { MINUTE, MISSED_AFTER, settlingAction, toIso, type Command, type Preferences } from '@pet-care/core';
+import { MISSED_AFTER, settlingAction, toIso, type Command, type Preferences } from '@pet-care/core';
 import type { StoreApi } from 'zustand/vanilla';
 import { createAccount } from './account';
+import { createAlarmControls, type AlarmControls } from './alarm-controls';
 import { handleAlarmEvent } from './alarm-events';
 import { createAlarmKeeper } from './alarm-keeper';
+import { watchDevice } from './alarm-watch';
 import { createBackend } from './backend';
 import { activeUser, createDevice, type DeviceState } from './device';
 import { createDoseActions, type DoseActions } from './dose-actions';
 import { createFiles, type Files } from './files';
 import { createOnlineCalls, type OnlineCalls } from './online-calls';
-import type { AlarmEvent, Ports } from './ports';
+import { createPetRemoval, type PetRemoval } from './pet-removal';
+import type { AlarmEvent, ChangeFeed, Ports } from './ports';
 import { createQueue } from './queue';
 import { saveNotices, savePreferences } from './saved-data';
 import { createSync } from './sync';
 
-/** Long enough for the screen to draw a change before the alarms are planned again. */
-const MATCH_DELAY = 50;
-/** While nothing changes, the plan still moves on with the clock. */
-const IDLE_MATCH_INTERVAL = 5 * MINUTE;
 /** Each sync lays the whole queue over the records again, so a long backlog is sent before listening. */
 const LONG_QUEUE = 20;
 
@@ -26,6 +25,8 @@ export interface Engine {
   doses: DoseActions;
   online: OnlineCalls;
   files: Files;
+  alarms: AlarmControls;
+  petRemoval: PetRemoval;
   newId(): string;
   timeZone(): string;
   /** Saves a write, shows it and starts sending it. An edit is stamped with the time. */
@@ -42,7 +43,6 @@ export interface Engine {
   /** Needs a connection. Afterwards the device is as after signing out. */
   deleteAccount(): Promise<void>;
   readClock(): void;
-  requestAlarmAccess(): Promise<void>;
   /** Saves this device's own choices. */
   prefer(change: (before: Preferences) => Partial<Preferences>): Promise<void>;
   dismissNotice(id: string): Promise<void>;
@@ -82,6 +82,8 @@ export function createEngine(ports: Ports): Engine {
     return { ...command, body: { ...command.body, editedAt: toIso(Math.max(ports.now(), countedAt)) } } as Command;
   }
 
+  const submit: Engine['submit'] = (command) => submitAndSend(() => stamped(command));
+
   ports.push.onRemoteEvent(async (event) => {
     const stillOpenSince = toIso(ports.now() - MISSED_AFTER);
     await changes.receive(event);
@@ -93,32 +95,33 @@ export function createEngine(ports: Ports): Engine {
     if (waiting.length > 0) void sendQueue();
   });
 
-  const isListening = (state: DeviceState): boolean =>
-    state.isOpen && state.phase === 'ready' && !!state.user && !state.needsSignIn;
-  let matchTimer: ReturnType<typeof setTimeout> | undefined;
-  store.subscribe((state, before) => {
-    if (isListening(before) && !isListening(state)) ports.push.unregister();
-    if (!isListening(before) && isListening(state)) {
-      ports.push.register(async (waitSeconds, signal) => {
-        if (store.getState().queue.length > LONG_QUEUE) await queue.flush();
-        return changes.feed(waitSeconds, signal);
-      });
-    }
-    const period = ({ syncedAt }: DeviceState): number => Math.floor((syncedAt ?? 0) / IDLE_MATCH_INTERVAL);
-    if (state.isOpen && (state.records !== before.records || period(state) !== period(before))) {
-      clearTimeout(matchTimer);
-      matchTimer = setTimeout(() => void keeper.match(), MATCH_DELAY);
-    }
-  });
+  const feed: ChangeFeed = async (waitSeconds, signal) => {
+    if (store.getState().queue.length > LONG_QUEUE) await queue.flush();
+    return changes.feed(waitSeconds, signal);
+  };
+  watchDevice(device, feed, keeper.match);
+
+  /** Messages name pets and people too, so they leave the screen with the alarms. */
+  const fallSilent = (): Promise<void> => keeper.match().then(ports.alarms.clear);
+
+  const prefer: Engine['prefer'] = (change) =>
+    device.inTurn(async () => {
+      const { preferences: before } = store.getState();
+      const preferences = { ...before, ...change(before) };
+      await savePreferences(ports.storage, activeUser(device)!.id, preferences);
+      store.setState({ preferences });
+    });
 
   return {
     store,
     doses: createDoseActions(device, submitAndSend),
     online: createOnlineCalls(backend, queue.flush, sync),
-    files: createFiles(device, backend, queue, sendQueue),
+    files: createFiles(device, backend),
+    alarms: createAlarmControls(device, keeper, prefer),
+    petRemoval: createPetRemoval(device, submit, sync),
     newId: ports.newId,
     timeZone: ports.timeZone,
-    submit: (command) => submitAndSend(() => stamped(command)),
+    submit,
     sync,
 
     async open() {
@@ -130,7 +133,6 @@ export function createEngine(ports: Ports): Engine {
     },
 
     async close() {
-      clearTimeout(matchTimer);
       store.setState({ isOpen: false });
       keeper.restamp();
       await keeper.match();
@@ -138,11 +140,7 @@ export function createEngine(ports: Ports): Engine {
 
     async onAlarmEvent(event) {
       await account.load();
-      await handleAlarmEvent(
-        device,
-        { doses: createDoseActions(device, queue.submit), matchAlarms: keeper.match, sync },
-        event,
-      );
+      await handleAlarmEvent(device, { doses: createDoseActions(device, queue.submit), keeper, sync }, event);
     },
 
     async signIn(idToken, nonce) {
@@ -153,28 +151,17 @@ export function createEngine(ports: Ports): Engine {
 
     async signOut() {
       await account.signOut();
-      await keeper.match();
+      await fallSilent();
     },
 
     async deleteAccount() {
       await account.delete();
-      await keeper.match();
+      await fallSilent();
     },
 
     readClock: () => store.setState({ now: ports.now() }),
 
-    async requestAlarmAccess() {
-      await ports.alarms.requestAccess();
-      await keeper.match();
-    },
-
-    prefer: (change) =>
-      device.inTurn(async () => {
-        const { preferences: before } = store.getState();
-        const preferences = { ...before, ...change(before) };
-        await savePreferences(ports.storage, activeUser(device)!.id, preferences);
-        store.setState({ preferences });
-      }),
+    prefer,
 
     dismissNotice: (id) =>
       device.inTurn(async () => {

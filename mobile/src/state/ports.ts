@@ -1,5 +1,5 @@
 // What the engine needs from a device. `lib/` has one adapter for each.
-import type { Alarm, SyncPage } from '@pet-care/core';
+import type { Alarm, Sound, SyncPage } from '@pet-care/core';
 import type { FileStore } from './file-port';
 import type { Http } from './http-port';
 
@@ -20,33 +20,46 @@ export interface Vault {
   clear(): Promise<void>;
 }
 
-/** `inexact`: alarms show, but the system may delay them. */
-export type AlarmAccess = 'granted' | 'unasked' | 'blocked' | 'inexact';
+/** `sound`: switched off in the system. `exact`: may ring on the minute. `maker`: the phone maker's battery saver. */
+export type Check = 'permission' | 'sound' | 'exact' | 'battery' | 'maker';
+export type Finding = 'passed' | 'failed' | 'unasked' | 'unknown';
+/** A system leaves out the checks that don't apply to it. */
+export type Findings = Partial<Record<Check, Finding>>;
 
 /** What the system remembers of an alarm. The signature changes whenever it must be set again. */
-export type HeldAlarm = Pick<Alarm, 'id' | 'at' | 'doseIds'> & { signature: string };
+export type HeldAlarm = Pick<Alarm, 'id' | 'kind' | 'at' | 'doseIds' | 'appointmentId'> & { signature: string };
 
 export interface Message {
   id: string;
   title: string;
   body: string;
+  sound?: Sound;
 }
 
 export interface AlarmSystem {
   budget: number;
-  access(): Promise<AlarmAccess>;
-  /** Asks for permission, or opens the settings page where it is given. */
-  requestAccess(): Promise<void>;
+  /** Looks for whatever would keep alarms with these sounds from ringing. */
+  inspect(sounds: Sound[]): Promise<Findings>;
+  /** Asks for the permission, or opens the settings page where it is given. */
+  fix(check: Check, sounds: Sound[]): Promise<void>;
   scheduled(): Promise<HeldAlarm[]>;
   displayed(): Promise<HeldAlarm[]>;
   /** Replaces any alarm with the same id. */
-  schedule(alarm: Alarm, signature: string, access: AlarmAccess): Promise<void>;
+  schedule(alarm: Alarm, signature: string, mayBeExact: boolean): Promise<void>;
   /** Removes alarms, whether waiting or on screen. */
   remove(ids: string[]): Promise<void>;
+  /** Removes every alarm and message. */
+  clear(): Promise<void>;
   show(message: Message): Promise<void>;
+  play(sound: Sound): Promise<void>;
+  /** Keeps the closed app running, where the system allows that. Resolves to whether it now is kept. */
+  stayConnected?(isWanted: boolean): Promise<boolean>;
 }
 
-export type AlarmEvent = { kind: 'delivered' | 'opened' } | { kind: 'taken' | 'snooze' | 'check'; doseIds: string[] };
+export type AlarmEvent =
+  | { kind: 'delivered' }
+  | { kind: 'opened'; appointmentId?: string }
+  | { kind: 'taken' | 'snooze' | 'check'; doseIds: string[] };
 
 export interface RemoteEvent {
   since: string | undefined;
@@ -56,8 +69,11 @@ export interface RemoteEvent {
 /** Asks the backend for changes, letting it hold the answer for `waitSeconds`. */
 export type ChangeFeed = (waitSeconds: number, signal: AbortSignal) => Promise<RemoteEvent>;
 
+export type Listening = 'in front' | 'in background';
+
 export interface PushService {
-  register(feed: ChangeFeed): void;
+  /** Replaces any earlier registration. */
+  register(feed: ChangeFeed, listening: Listening): void;
   unregister(): void;
   onRemoteEvent(handler: (event: RemoteEvent) => Promise<void>): void;
   cancelNags(eventId: string): Promise<void>;

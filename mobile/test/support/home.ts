@@ -30,7 +30,13 @@ async function setClock(instant) {
 /** Somebody using the server from a device other than the simulated phone. */
 function elsewhere(person) {
   const verb = (name) => (route, body) => server.call('request', person.token, name, route, body ?? undefined);
-  return { ...person, get: (route) => server.call('request', person.token, 'get', route), post: verb('post') };
+  return {
+    ...person,
+    get: (route) => server.call('request', person.token, 'get', route),
+    post: verb('post'),
+    patch: verb('patch'),
+    delete: verb('delete'),
+  };
 }
 
 /** It is 07:00. Biscuit's tablet is due daily at 08:00 with a nag every 5 min, from a stock of 10. */

@@ -1,4 +1,6 @@
 // What Android 14 does with a notification.
+import { DRAWABLE_FILES, SOUND_FILES } from './bundled';
+
 const MOST_ALARMS = 500;
 const ALARM_TYPES = ['set', 'whileIdle', 'exact', 'exactWhileIdle', 'alarmClock'];
 const NEEDS_PERMISSION = ['exact', 'exactWhileIdle', 'alarmClock'];
@@ -6,6 +8,7 @@ const NEEDS_PERMISSION = ['exact', 'exactWhileIdle', 'alarmClock'];
 const DOZE_DELAY_MINUTES = { alarmClock: 0, exactWhileIdle: 0, whileIdle: 9 };
 const MAINTENANCE_DELAY_MINUTES = 60;
 const ENTITIES = { amp: '&', lt: '<', gt: '>' };
+const SPECIAL_USE_SERVICE = 1 << 30;
 
 const javaHash = (text) => text.split('').reduce((hash, unit) => (Math.imul(hash, 31) + unit.charCodeAt(0)) | 0, 0);
 
@@ -20,16 +23,28 @@ export function androidRules(settings, violate) {
   const channels = new Map();
   const idsByHash = new Map();
 
-  function checkNotification({ id, android }) {
+  function checkNotification({ id, android }, heldIds) {
     const holder = idsByHash.get(javaHash(id)) ?? id;
-    if (holder !== id) violate(`"${id}" has the hash of "${holder}", and would overwrite it.`);
+    if (holder !== id && heldIds.includes(holder))
+      violate(`"${id}" has the hash of "${holder}", and would overwrite it.`);
     idsByHash.set(javaHash(id), id);
     if (!channels.has(android.channelId)) violate(`There is no channel "${android.channelId}".`);
+    if (!DRAWABLE_FILES.includes(`${android.smallIcon}.xml`)) violate(`There is no icon "${android.smallIcon}".`);
   }
+
+  /** A channel is fixed once it exists. */
+  function createChannel(channel) {
+    const { id, sound } = channel;
+    if (sound && sound !== 'default' && !SOUND_FILES.includes(`${sound}.wav`)) violate(`There is no sound "${sound}".`);
+    if (!channels.has(id)) channels.set(id, channel);
+  }
+
+  const isBlocked = (channelId) => settings.isSilenced && channelId === 'doses';
 
   return {
     mostShown: 50,
     reportsDeliveryInBackground: true,
+    ringsMissedAlarms: true,
     constants: { ANDROID_API_LEVEL: 34 },
     // Before the first request, notifee reports a denial.
     currentSettings: () => ({
@@ -37,29 +52,47 @@ export function androidRules(settings, violate) {
       android: { alarm: Number(settings.exactAlarms) },
     }),
     methods: {
-      // A channel is fixed once it exists.
-      createChannels: (given) =>
-        given.forEach((channel) => channels.has(channel.id) || channels.set(channel.id, channel)),
-      isChannelBlocked: () => false,
+      createChannels: (given) => given.forEach(createChannel),
+      getChannels: () => [...channels.values()].map((channel) => ({ ...channel, blocked: isBlocked(channel.id) })),
+      isBatteryOptimizationEnabled: () => settings.isBatteryLimited,
+      getPowerManagerInfo: () => ({ activity: null }),
+      // On each settings page, the person does what the app has asked.
       openAlarmPermissionSettings: () => void (settings.exactAlarms = true),
+      openBatteryOptimizationSettings: () => void (settings.isBatteryLimited = false),
+      openNotificationSettings: (channelId) =>
+        void Object.assign(settings, channelId ? { isSilenced: channelId !== 'doses' } : { notifications: 'allowed' }),
     },
+
+    accept(notification, others) {
+      checkNotification(notification, others);
+      if (others.length >= MOST_ALARMS) violate(`Android holds ${MOST_ALARMS} alarms.`);
+    },
+
+    isExact: ({ alarmManager }) => NEEDS_PERMISSION.includes(ALARM_TYPES[alarmManager?.type]),
 
     /** Undefined for a trigger that is stored and listed, but not armed. */
-    firingTime(notification, { timestamp, alarmManager }, others) {
-      checkNotification(notification);
-      if (others.length >= MOST_ALARMS) violate(`Android holds ${MOST_ALARMS} alarms.`);
-      const type = ALARM_TYPES[alarmManager?.type];
-      if (NEEDS_PERMISSION.includes(type) && !settings.exactAlarms) return undefined;
-      return timestamp + (DOZE_DELAY_MINUTES[type] ?? MAINTENANCE_DELAY_MINUTES) * 60_000;
+    firingTime({ trigger }) {
+      if (this.isExact(trigger) && !settings.exactAlarms) return undefined;
+      const delay = DOZE_DELAY_MINUTES[ALARM_TYPES[trigger.alarmManager?.type]] ?? MAINTENANCE_DELAY_MINUTES;
+      return trigger.timestamp + delay * 60_000;
     },
 
-    present(notification) {
-      checkNotification(notification);
+    checkService(notification) {
+      checkNotification(notification, []);
+      const types = notification.android.foregroundServiceTypes;
+      if (String(types) !== String(SPECIAL_USE_SERVICE)) violate(`The manifest has no service of type ${types}.`);
+    },
+
+    /** Undefined if its channel is blocked. */
+    present(notification, heldIds) {
+      checkNotification(notification, heldIds);
       const { title, body, android } = notification;
+      if (isBlocked(android.channelId)) return undefined;
       return {
         title: fromHtml(title),
         body: fromHtml(android.style?.text ?? body),
-        hasSound: !!channels.get(android.channelId).sound,
+        sound: channels.get(android.channelId).sound,
+        lastsFor: android.timeoutAfter,
         actions: (android.actions ?? []).map(({ title, pressAction }) => ({ ...pressAction, title: fromHtml(title) })),
       };
     },

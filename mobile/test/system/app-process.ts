@@ -7,10 +7,19 @@ const SETTLE_LIMIT = 30_000;
 
 const realTimers = { setTimeout, setInterval, clearTimeout };
 
-export function startProcess() {
+/** `onFreeze` is called when the system takes the app's time away. */
+export function startProcess(onFreeze) {
   const timers = new Set();
   const work = new Set();
   let isAlive = true;
+  let end;
+  const ended = new Promise((resolve) => (end = resolve));
+  const allowance = { calls: Infinity, time: Infinity };
+
+  function spend(kind, amount) {
+    allowance[kind] -= amount;
+    if (isAlive && allowance[kind] < 0) onFreeze();
+  }
 
   globalThis.setTimeout = (callback, delay = 0, ...args) => {
     const timer = realTimers.setTimeout(() => {
@@ -38,13 +47,20 @@ export function startProcess() {
         work.delete(running);
         if (isAlive) deliver(value);
       };
-      const running = nextTurn().then(() => isAlive && job());
+      const running = nextTurn().then(() => {
+        spend('calls', 1);
+        return isAlive && job();
+      });
       if (isWork) work.add(running);
       running.then(answer(resolve), answer(reject));
     });
 
   return {
     call,
+    ended,
+    /** From now on the app gets this many native calls, and may wait this long for the network. */
+    allow: ({ calls = Infinity, time = Infinity }) => void Object.assign(allowance, { calls, time }),
+    wait: (time) => spend('time', time),
 
     /** Turns plain functions into a native module's asynchronous methods. Only JSON crosses the boundary. */
     expose: (methods) =>
@@ -66,6 +82,7 @@ export function startProcess() {
 
     kill() {
       isAlive = false;
+      end();
       timers.forEach(realTimers.clearTimeout);
       Object.assign(globalThis, realTimers);
     },

@@ -3,9 +3,10 @@ import { createHash, randomFillSync, randomUUID } from 'node:crypto';
 
 export const APPLICATION_ID = 'app.petcarereminder';
 
-export function installDeviceModules({ timeZone, browserSheet, backgroundTasks }) {
+export function installDeviceModules({ settings, browserSheet, backgroundTasks }) {
   jest.doMock('expo-application', () => ({ applicationId: APPLICATION_ID }));
-  jest.doMock('expo-localization', () => ({ getCalendars: () => [{ timeZone }] }));
+  // The zone changes here alone. The process's own, which `Date` uses, stays as it was, as in Hermes.
+  jest.doMock('expo-localization', () => ({ getCalendars: () => [{ timeZone: settings.timeZone }] }));
   jest.doMock('expo-web-browser', () => ({ openAuthSessionAsync: browserSheet }));
   jest.doMock('expo-crypto', () => ({
     CryptoDigestAlgorithm: { SHA256: 'sha256' },

@@ -6,12 +6,15 @@ const isHeldOpen = (url) => /[?&]wait=[1-9]/.test(url);
 
 export function createNetwork() {
   const requests = new Set();
+  const attempts = [];
   const dropRequests = () => requests.forEach((request) => request.destroy(new Error('Network request failed')));
   let isOnline = true;
+  let isStalled = false;
   let listeners = [];
 
   const send = (url, { method = 'GET', headers, body, signal } = {}) =>
     new Promise((resolve, reject) => {
+      attempts.push(url);
       if (!isOnline) throw new Error('Network request failed');
       const request = http.request(url, { method, headers, signal, agent: false }, (response) =>
         text(response).then(
@@ -35,7 +38,8 @@ export function createNetwork() {
       getAllResponseHeaders = () => '';
       abort = () => this.aborter.abort();
       send(body) {
-        const { method, url, headers, aborter } = this;
+        const { method, url, headers, aborter, timeout } = this;
+        if (isStalled) return void app.call(() => app.wait(timeout || Infinity)).then(() => this.ontimeout());
         app
           .call(() => send(url, { method, headers, body, signal: aborter.signal }), { isWork: !isHeldOpen(url) })
           .then(
@@ -48,9 +52,15 @@ export function createNetwork() {
   return {
     send,
     dropRequests,
+    /** The address of every request so far, sent or not. */
+    attempts,
+
+    /** Connected, but no answer ever comes. Each request uses up its whole timeout. */
+    stall: () => void (isStalled = true),
 
     setOnline(online) {
       isOnline = online;
+      isStalled = false;
       if (!online) dropRequests();
       for (const listener of listeners) listener({ isConnected: online, isInternetReachable: online });
     },

@@ -1,10 +1,13 @@
 // AsyncStorage's native module, with Android's limits.
 const MEGABYTE = 1024 * 1024;
 const LARGEST_READABLE_VALUE = 2 * MEGABYTE;
-const CAPACITY = 6 * MEGABYTE;
+/** As raised in app.config.ts. */
+const CAPACITY = 64 * MEGABYTE;
 
 export function createStorage() {
   let entries = new Map();
+  let capacity = CAPACITY;
+  const sizeOf = (all) => Buffer.byteLength([...all].flat().join(''));
 
   const methods = {
     getAllKeys: () => [...entries.keys()],
@@ -17,7 +20,7 @@ export function createStorage() {
       }),
     multiSet(pairs) {
       const after = new Map([...entries, ...pairs]);
-      if (Buffer.byteLength([...after].flat().join('')) > CAPACITY) throw new Error('database or disk is full');
+      if (sizeOf(after) > capacity) throw new Error('database or disk is full');
       entries = after;
     },
   };
@@ -34,10 +37,7 @@ export function createStorage() {
 
   return {
     /** Leaves no room for another write. */
-    fill() {
-      const room = CAPACITY - Buffer.byteLength([...entries, ['filler']].flat().join(''));
-      entries.set('filler', 'x'.repeat(room));
-    },
+    fill: () => void (capacity = sizeOf(entries)),
     nativeModule: (app) =>
       Object.fromEntries(Object.entries(app.expose(methods)).map(([name, method]) => [name, withCallback(method)])),
   };

@@ -1,11 +1,12 @@
-// What is wrong with this device: its connection, its unsaved writes and its alarms.
+// What is wrong with this device: its connection and its unsaved writes.
 import { MINUTE, describeBareMoment, describeMoment, isShared, plural } from '@pet-care/core';
 import type { ReactNode } from 'react';
 import { useDevice } from '@/components/shell/use-device';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
-import { alarmHelp } from '@/lib/lifecycle';
 import { engine } from '@/state/current-engine';
+
+export { AlarmBanner } from '@/components/alarms/alarm-banners';
 
 /** A held request answers at least every 25 s. */
 const STALE_AFTER = MINUTE;
@@ -44,41 +45,5 @@ export function SyncBanners({ deviceZone }: { deviceZone: string }): ReactNode {
         />
       ))}
     </>
-  );
-}
-
-const ACCESS_WORDS = {
-  unasked: { title: 'Turn on reminders', message: alarmHelp.limit ?? 'Allow notifications, so that each dose rings.' },
-  blocked: { title: 'Notifications are off', message: alarmHelp.whenBlocked },
-  inexact: { title: 'Reminders may be late', message: 'Allow alarms and reminders, so that they ring on time.' },
-};
-
-export function AlarmBanner(): ReactNode {
-  const { alarmAccess, hasAlarmTrouble } = useDevice(({ alarmAccess, hasAlarmTrouble }) => ({
-    alarmAccess,
-    hasAlarmTrouble,
-  }));
-  if (alarmAccess !== 'granted') {
-    const canAsk = alarmAccess !== 'blocked' || alarmHelp.canAskAgain;
-    const allow = canAsk && <Button label="Allow" look="plain" compact onPress={engine.requestAlarmAccess} />;
-    return (
-      <Banner
-        tone={alarmAccess === 'unasked' ? 'sky' : 'attention'}
-        icon="bellOff"
-        {...ACCESS_WORDS[alarmAccess]}
-        trailing={allow}
-      />
-    );
-  }
-  if (!hasAlarmTrouble) return null;
-  const retry = <Button label="Try again" look="plain" compact onPress={engine.sync} />;
-  return (
-    <Banner
-      tone="danger"
-      icon="bellOff"
-      title="Some reminders aren't set"
-      message="The system refused them."
-      trailing={retry}
-    />
   );
 }

@@ -1,8 +1,10 @@
+import { alarmSettingOf, isSettled } from '@pet-care/core';
 import { memo, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { confirmDose, openSnoozeSheet, skipDose } from '@/components/doses/dose-flows';
 import { openDoseSheet } from '@/components/doses/dose-sheet';
 import { DoseMark, DoseStatus } from '@/components/doses/dose-status';
+import { useDevice } from '@/components/shell/use-device';
 import { Button, usePress } from '@/components/ui/button';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
@@ -12,6 +14,20 @@ import { pressedLook, size, space } from '@/theme';
 import type { RowContent } from './row-content';
 
 const TIME_WIDTH = 44;
+
+function MutedMark({ taskId }: { taskId: string }): ReactNode {
+  const isMuted = useDevice(({ records, preferences }) => {
+    const task = records.tasks[taskId];
+    return !!task && alarmSettingOf(preferences.alarms, task).muted;
+  });
+  if (!isMuted) return null;
+  return (
+    <Row gap="xs">
+      <Icon name="bellOff" size={14} colour="muted" />
+      <Caption style={{ flexShrink: 1 }}>Muted on this device</Caption>
+    </Row>
+  );
+}
 
 function DoseLine(content: RowContent): ReactNode {
   const { dose, time, subject, caution, button, past, isToday, isOffer, isWaiting, isUrgent, canSnooze } = content;
@@ -42,6 +58,7 @@ function DoseLine(content: RowContent): ReactNode {
           <Caption colour="ink">{content.instructions}</Caption>
           {!isOffer && <DoseStatus dose={dose} />}
           <Caption>{content.lastGiven}</Caption>
+          {!isOffer && !isSettled(dose) && <MutedMark taskId={dose.taskId} />}
         </Pressable>
       </Row>
       {caution && (

@@ -1,0 +1,1 @@
+export const asPlainText = (text: string): string => text;
