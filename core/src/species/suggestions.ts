@@ -1,4 +1,4 @@
-// Finding a kind or a breed from the letters typed so far.
+// Finding a kind, a breed or any other name from the letters typed so far.
 import { CATALOGUE, KINDS, type KindId } from './catalogue';
 
 const wordsOf = (text: string): string[] =>
@@ -10,7 +10,7 @@ const wordsOf = (text: string): string[] =>
     .filter(Boolean);
 
 /** Each typed word begins a word of the name, in any order. */
-function matches(name: string, typed: string): boolean {
+export function matchesTyped(name: string, typed: string): boolean {
   const words = wordsOf(name);
   return wordsOf(typed).every((start) => words.some((word) => word.startsWith(start)));
 }
@@ -19,9 +19,9 @@ function matches(name: string, typed: string): boolean {
 export function searchKinds(typed: string): KindId[] {
   const named = KINDS.filter((id) => {
     const { label, family, otherNames = [] } = CATALOGUE[id];
-    return [label, family, ...otherNames].some((name) => matches(name, typed));
+    return [label, family, ...otherNames].some((name) => matchesTyped(name, typed));
   });
-  const byBreed = KINDS.filter((id) => CATALOGUE[id].breeds.some((breed) => matches(breed, typed)));
+  const byBreed = KINDS.filter((id) => CATALOGUE[id].breeds.some((breed) => matchesTyped(breed, typed)));
   return [...new Set([...named, ...byBreed])];
 }
 
@@ -31,5 +31,5 @@ const MOST_BREEDS_SUGGESTED = 6;
 export function suggestBreeds(kind: KindId, typed: string): string[] {
   const { breeds } = CATALOGUE[kind];
   if (breeds.includes(typed.trim())) return [];
-  return breeds.filter((breed) => matches(breed, typed)).slice(0, MOST_BREEDS_SUGGESTED);
+  return breeds.filter((breed) => matchesTyped(breed, typed)).slice(0, MOST_BREEDS_SUGGESTED);
 }

@@ -1,6 +1,7 @@
 import { addDays, buildDay, dateAt, may, timeAt, type Pet } from '@pet-care/core';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { DayAppointments } from '@/components/appointments/day-appointments';
 import { NoPets } from '@/components/pets/pet-list';
 import { petsInOrder } from '@/components/pets/pet-badge';
 import { useView } from '@/components/shell/use-device';
@@ -106,6 +107,7 @@ export function TodayList(): ReactNode {
           />
         </ScrollView>
       )}
+      <DayAppointments part="near" dayOffset={dayOffset} petId={chosenPet?.id} />
       {items.length === 0 && <NothingScheduled pet={chosenPet ?? pets[0]} dayOffset={dayOffset} />}
     </Column>
   );
@@ -119,7 +121,8 @@ export function TodayList(): ReactNode {
       drawDistance={DRAWN_AHEAD}
       ListHeaderComponent={header}
       ListFooterComponent={
-        <Caption style={{ paddingTop: space.lg, textAlign: 'center' }}>{hasTasks && alarmHelp.limit}</Caption>
+<><DayAppointments part="later" dayOffset={dayOffset} petId={chosenPet?.id} />
+        <Caption style={{ paddingTop: space.lg, textAlign: 'center' }}>{hasTasks && alarmHelp.limit}</Caption></>
       }
     />
   );
