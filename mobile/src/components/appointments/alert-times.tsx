@@ -11,7 +11,14 @@ export function AlertTimes({ startsAt, householdId }: { startsAt: number; househ
   const { records, now } = useView();
   const zone = zoneOf(records, householdId);
   if (startsAt <= now) {
-    return <Banner tone="attention" icon="bellOff" title="This time has passed" message="It is kept under Past, with no alerts." />;
+    return (
+      <Banner
+        tone="attention"
+        icon="bellOff"
+        title="This time has passed"
+        message="It is kept under Past, with no alerts."
+      />
+    );
   }
   const alerts = APPOINTMENT_ALERT_HOURS.map((hours) => ({ hours, at: startsAt - hours * HOUR }));
   const lines = alerts.map(({ hours, at }) => {
@@ -19,5 +26,12 @@ export function AlertTimes({ startsAt, householdId }: { startsAt: number; househ
     return `${hours} hours before: ${at > now ? when : 'already past'}`;
   });
   const left = alerts.filter(({ at }) => at > now).length;
-  return <Banner tone={left > 0 ? 'sky' : 'muted'} icon={left > 0 ? 'bell' : 'bellOff'} title={TITLES[left]} message={lines.join('\n')} />;
+  return (
+    <Banner
+      tone={left > 0 ? 'sky' : 'muted'}
+      icon={left > 0 ? 'bell' : 'bellOff'}
+      title={TITLES[left]}
+      message={lines.join('\n')}
+    />
+  );
 }

@@ -29,7 +29,12 @@ import { APPOINTMENT_TYPE_LOOKS } from './appointment-types';
 function describeDistance(days: number): string {
   if (Math.abs(days) <= 1) return ['Yesterday', 'Today', 'Tomorrow'][days + 1]!;
   const count = Math.abs(days);
-  const length = count < 21 ? plural(count, 'day') : count < 90 ? plural(Math.round(count / 7), 'week') : plural(Math.round(count / 30.44), 'month');
+  const length =
+    count < 21
+      ? plural(count, 'day')
+      : count < 90
+        ? plural(Math.round(count / 7), 'week')
+        : plural(Math.round(count / 30.44), 'month');
   return days > 0 ? `In ${length}` : `${length} ago`;
 }
 
@@ -77,7 +82,10 @@ export function AppointmentDetail({ appointment, pet }: { appointment: Appointme
         </Column>
       </Row>
       <Card>
-        <Fact name="When" value={`${formatDate(dateAt(startsAt, zone), 'dddd D MMMM YYYY')} at ${timeInBothZones(startsAt, zone)}`} />
+        <Fact
+          name="When"
+          value={`${formatDate(dateAt(startsAt, zone), 'dddd D MMMM YYYY')} at ${timeInBothZones(startsAt, zone)}`}
+        />
         <Fact name="Clinic" value={appointment.clinic} />
         <Fact name="Notes" value={appointment.notes} />
         {isComing && <AlertTimes startsAt={startsAt} householdId={householdId} />}
@@ -100,10 +108,18 @@ export function AppointmentDetail({ appointment, pet }: { appointment: Appointme
       {mayChangeEntry(records, 'appointments', appointment, userId) && (
         <Row wrap>
           <Button label="Edit" icon="pencil" look="soft" grow onPress={() => router.push(`/appointment/${id}/edit`)} />
-          <Button label="Delete" icon="trash" look="danger" grow onPress={() => deleteAppointment(appointment, isComing)} />
+          <Button
+            label="Delete"
+            icon="trash"
+            look="danger"
+            grow
+            onPress={() => deleteAppointment(appointment, isComing)}
+          />
         </Row>
       )}
-      <Caption style={{ textAlign: 'center' }}>{`Added by ${nameOf(records, householdId, appointment.createdBy)}`}</Caption>
+      <Caption
+        style={{ textAlign: 'center' }}
+      >{`Added by ${nameOf(records, householdId, appointment.createdBy)}`}</Caption>
     </Screen>
   );
 }

@@ -101,7 +101,11 @@ export function AppointmentForm({ pet, appointment, after }: Props): ReactNode {
   }
 
   return (
-    <FormScreen title={appointment ? `Edit ${appointment.title}` : `New appointment for ${pet.name}`} form={form} save={save}>
+    <FormScreen
+      title={appointment ? `Edit ${appointment.title}` : `New appointment for ${pet.name}`}
+      form={form}
+      save={save}
+    >
       <Card>
         <FormChoice name="type" label="Type" options={TYPE_OPTIONS} />
         <FormText name="title" label="Title" />

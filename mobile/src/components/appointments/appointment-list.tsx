@@ -19,7 +19,14 @@ function Appointments({ title, appointments }: { title: string; appointments: Ap
           <AppointmentRow key={appointment.id} appointment={appointment} />
         ))}
       </ListCard>
-      {appointments.length > shown && <Button label="Show more" spokenAs={`Show more: ${title}`} look="plain" onPress={() => setShown(shown + PAGE)} />}
+      {appointments.length > shown && (
+        <Button
+          label="Show more"
+          spokenAs={`Show more: ${title}`}
+          look="plain"
+          onPress={() => setShown(shown + PAGE)}
+        />
+      )}
     </Section>
   );
 }
@@ -29,7 +36,11 @@ export function AppointmentList({ pet }: { pet: Pet }): ReactNode {
   const mayAdd = useMay(pet.householdId, 'record');
   const { upcoming, past } = appointmentsOf(records, pet.id, now);
   const add = mayAdd && (
-    <Button label="Add appointment" icon="calendarPlus" onPress={() => router.push(`/appointment/new?petId=${pet.id}`)} />
+    <Button
+      label="Add appointment"
+      icon="calendarPlus"
+      onPress={() => router.push(`/appointment/new?petId=${pet.id}`)}
+    />
   );
   return (
     <>

@@ -3,7 +3,10 @@ import { appointmentFields, dateAt, field, instantOf, timeAt, toIso, type Appoin
 import { z } from 'zod';
 
 export const momentSchema = z.object({
-  date: z.string().min(1, 'Choose a date.').pipe(field.date.refine((date) => date > '1971', 'Enter a year after 1970.')),
+  date: z
+    .string()
+    .min(1, 'Choose a date.')
+    .pipe(field.date.refine((date) => date > '1971', 'Enter a year after 1970.')),
   time: z.string().min(1, 'Choose a time.').pipe(field.timeOfDay),
   zone: z.string(),
 });

@@ -121,8 +121,10 @@ export function TodayList(): ReactNode {
       drawDistance={DRAWN_AHEAD}
       ListHeaderComponent={header}
       ListFooterComponent={
-<><DayAppointments part="later" dayOffset={dayOffset} petId={chosenPet?.id} />
-        <Caption style={{ paddingTop: space.lg, textAlign: 'center' }}>{hasTasks && alarmHelp.limit}</Caption></>
+        <>
+          <DayAppointments part="later" dayOffset={dayOffset} petId={chosenPet?.id} />
+          <Caption style={{ paddingTop: space.lg, textAlign: 'center' }}>{hasTasks && alarmHelp.limit}</Caption>
+        </>
       }
     />
   );
