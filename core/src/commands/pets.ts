@@ -1,5 +1,5 @@
 import type { z } from 'zod';
-import { PET_DEFAULTS, type Pet, type newPetInput, type petEditInput } from '../records/pet';
+import { FUTURE_BIRTH, PET_DEFAULTS, type Pet, type newPetInput, type petEditInput } from '../records/pet';
 import { zoneOf } from '../records/records';
 import { badInput } from '../refusal';
 import { authorise } from '../roles';
@@ -21,7 +21,7 @@ function animalAfter(before: Animal, given: { species?: Animal['species']; kind?
 
 function checked({ records, now }: Situation, pet: Pet): Changes {
   if (pet.birthDate && pet.birthDate > dateAt(now, zoneOf(records, pet.householdId))) {
-    throw badInput('birthDate', 'The birth date is in the future.');
+    throw badInput('birthDate', FUTURE_BIRTH);
   }
   return { pets: [pet] };
 }

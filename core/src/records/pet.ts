@@ -4,6 +4,8 @@ import { KINDS, SPECIES } from '../species';
 
 export const SEXES = ['female', 'male', 'unknown'] as const;
 
+export const FUTURE_BIRTH = 'The birth date is in the future.';
+
 export const petSchema = z.object({
   id: z.string(),
   householdId: z.string(),

@@ -1,3 +1,4 @@
+export * from './age';
 export * from './catalogue';
 export * from './kind';
 export * from './profile';

@@ -1,6 +1,5 @@
 // A pet's profile in words, and what its kind says about its IDs, signs and weight.
 import type { Pet } from '../records/pet';
-import { dayInMonth, dayOfDate, monthDayOf, monthOf } from '../time/calendar';
 import { capitalise, plural } from '../time/wording';
 import { kindOf, type Animal } from './catalogue';
 import { ID_LABELS, type IdField } from './kind';
@@ -12,19 +11,10 @@ export function kindLabel(pet: Animal & Pick<Pet, 'kindName'>): string {
   return unnamed === undefined ? label : (pet.kindName ?? unnamed);
 }
 
-function ageInWords(born: number, today: number): string {
-  const calendarMonths = monthOf(today) - monthOf(born);
-  const months = calendarMonths - (today < dayInMonth(monthOf(today), monthDayOf(born)) ? 1 : 0);
-  if (months >= 24) return plural(Math.floor(months / 12), 'year');
-  if (months >= 4) return plural(months, 'month');
-  return today - born >= 14 ? plural(Math.floor((today - born) / 7), 'week') : plural(today - born, 'day');
-}
-
-/** "9 weeks", "14 months" or "About 3 years". Undefined with no birth date. */
-export function describeAge(pet: Pick<Pet, 'birthDate' | 'birthDateIsApproximate'>, today: string): string | undefined {
-  if (!pet.birthDate || pet.birthDate > today) return undefined;
-  const age = ageInWords(dayOfDate(pet.birthDate), dayOfDate(today));
-  return pet.birthDateIsApproximate ? `About ${age}` : age;
+/** "Fish · Tank of 12 · Guppy" */
+export function describePet(pet: Pet): string {
+  const group = pet.groupSize && `${capitalise(kindOf(pet).groupNoun ?? 'group')} of ${pet.groupSize}`;
+  return [kindLabel(pet), group, pet.breed].filter(Boolean).join(' · ');
 }
 
 /** The IDs that fit the kind, and any other that the pet already has. */

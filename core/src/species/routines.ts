@@ -2,6 +2,7 @@
 import type { Schedule } from '../records/schedule';
 import type { Task, TaskType } from '../records/task';
 import { dayOfDate, monthDayOf } from '../time/calendar';
+import { kindOf, type Animal } from './catalogue';
 
 type CareType = Extract<TaskType, 'meal' | 'walk' | 'other'>;
 type Rhythm = Pick<Schedule, 'repeat' | 'times'> & Partial<Pick<Schedule, 'weekdays' | 'everyNDays' | 'everyNMonths'>>;
@@ -21,6 +22,11 @@ export interface BlankRoutine {
 }
 
 export type Routine = CareRoutine | BlankRoutine;
+
+/** Offered to every kind, for whatever the vet has prescribed. */
+export const ANY_MEDICINE: BlankRoutine = { title: 'Medicine', type: 'medication', rhythm: null };
+
+export const routinesFor = (pet: Animal): Routine[] => [...kindOf(pet).routines, ANY_MEDICINE];
 
 export const hasRhythm = (routine: Routine): routine is CareRoutine => routine.rhythm !== null;
 

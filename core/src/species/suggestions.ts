@@ -25,7 +25,7 @@ export function searchKinds(typed: string): KindId[] {
   return [...new Set([...named, ...byBreed])];
 }
 
-const MOST_BREEDS_SUGGESTED = 6;
+const MOST_BREEDS_SUGGESTED = 4;
 
 /** Nothing once a breed is typed in full. */
 export function suggestBreeds(kind: KindId, typed: string): string[] {

@@ -62,7 +62,6 @@ const cageBird = {
     WEEKLY_WEIGHING,
     chore('Check nails and toys', everyMonths(1)),
     chore('Disinfect cage', everyMonths(1)),
-    blank('Medicine', 'drops'),
     blank('Supplement', 'vitamin'),
   ],
   appointments: visits({ vet: ['Avian check-up', 'Droppings test'], grooming: ['Beak trim', 'Nail trim'] }),

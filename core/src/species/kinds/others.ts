@@ -14,7 +14,7 @@ export const other: Kind = {
   ids: ['microchipId', 'legBand', 'tattoo'],
   signs: COMMON_SIGNS,
   events: ['moult', 'shed', 'egg'],
-  routines: [meal('Feed', daily('08:00')), FRESH_WATER, chore('Clean', weekly()), blank('Medicine')],
+  routines: [meal('Feed', daily('08:00')), FRESH_WATER, chore('Clean', weekly())],
   appointments: visits({ vet: ['Check-up'] }),
   breeds: [],
 };

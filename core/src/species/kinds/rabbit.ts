@@ -59,7 +59,6 @@ export const rabbit: Kind = {
     WEEKLY_WEIGHING,
     chore('Full look-over', everyMonths(1)),
     chore('Trim nails', everyMonths(2)),
-    blank('Medicine'),
     blank('Eye drops', 'drops'),
     ASSISTED_FEED,
     WOUND_CHECK,

@@ -17,7 +17,7 @@ const LAMPS = [chore('Lights on', daily('08:00')), chore('Lights off', daily('20
 const TEMPERATURES = chore('Check temperatures', daily('12:00'));
 const NEW_LAMP = chore('Replace UVB lamp', everyMonths(6));
 const DEEP_CLEAN = chore('Deep clean', everyMonths(1));
-const SUPPLEMENTS = [blank('Calcium', 'vitamin'), blank('Multivitamin', 'vitamin'), blank('Medicine')];
+const SUPPLEMENTS = [blank('Calcium', 'vitamin'), blank('Multivitamin', 'vitamin')];
 
 export const lizard: Kind = {
   label: 'Lizard',
@@ -130,7 +130,6 @@ export const snake: Kind = {
     chore('Mouth and skin check', weekly()),
     chore('Weigh', everyMonths(1)),
     DEEP_CLEAN,
-    blank('Medicine'),
   ],
   appointments: gecko.appointments,
   breeds: names('Corn snake, Ball python, Kingsnake, Milk snake, Hognose, Boa, Carpet python, Garter snake, Rat snake'),

@@ -43,7 +43,6 @@ const rodent = {
     chore('Clean the cage', weekly()),
     chore('Lump check', weekly(7)),
     WEEKLY_WEIGHING,
-    blank('Medicine'),
   ],
   appointments: visits({ vet: ['Check-up', 'Teeth check'] }),
   breeds: [],
@@ -83,7 +82,6 @@ export const guineaPig: Kind = {
     WEEKLY_WEIGHING,
     chore('Trim nails', everyMonths(1)),
     blank('Vitamin C', 'vitamin'),
-    blank('Medicine'),
     ASSISTED_FEED,
   ],
   appointments: visits({ vet: ['Check-up', 'Teeth check'], grooming: ['Nail trim'] }),
@@ -119,7 +117,6 @@ export const hamster: Kind = {
     chore('Fresh water', daily('19:00')),
     chore('Look-over', weekly(7)),
     chore('Part clean', weekly()),
-    blank('Medicine'),
   ],
   breeds: names("Syrian, Roborovski, Winter White, Campbell's, Chinese"),
 };
@@ -170,7 +167,6 @@ export const chinchilla: Kind = {
     chore('Check room temperature', daily('12:00')),
     chore('Dust bath', weekly(3, 7)),
     chore('Clean the cage', weekly()),
-    blank('Medicine'),
     ASSISTED_FEED,
   ],
 };
@@ -205,7 +201,6 @@ export const ferret: Kind = {
     chore('Check ears', weekly()),
     chore('Wash bedding', weekly()),
     chore('Trim nails', everyDays(14)),
-    blank('Medicine'),
   ],
   appointments: visits({
     vet: ['Check-up', 'Hormone implant', 'Teeth check'],

@@ -1,6 +1,7 @@
 import {
   dateAt,
   daysUntil,
+  describePet,
   formatDate,
   isUpcoming,
   mayChangeEntry,
@@ -12,7 +13,7 @@ import {
 } from '@pet-care/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { PetBadge, describePet } from '@/components/pets/pet-badge';
+import { PetBadge } from '@/components/pets/pet-badge';
 import { useMay, useView } from '@/components/shell/use-device';
 import { Button } from '@/components/ui/button';
 import { Card, ListCard, ListRow } from '@/components/ui/card';

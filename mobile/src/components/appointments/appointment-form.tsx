@@ -11,7 +11,7 @@ import type { Option } from '@/components/ui/chips';
 import { FormChoice, FormPicker, FormText } from '@/components/ui/form-fields';
 import { FormScreen } from '@/components/ui/form-screen';
 import { goBack } from '@/components/ui/screen';
-import { Suggestions } from '@/components/ui/suggestions';
+import { AS_IF_TYPED, Suggestions } from '@/components/ui/suggestions';
 import { Caption } from '@/components/ui/text';
 import { engine } from '@/state/current-engine';
 import { AlertTimes } from './alert-times';
@@ -28,7 +28,6 @@ import {
 
 const TYPE_OPTIONS = APPOINTMENT_TYPES.map((type): Option<string> => [type, APPOINTMENT_TYPE_LOOKS[type].label]);
 const CLINICS_SUGGESTED = 3;
-const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
 
 function TitleSuggestions({ pet }: { pet: Pet }): ReactNode {
   const { setValue } = useFormContext<AppointmentValues>();

@@ -1,17 +1,17 @@
-import { capitalise, type Pet, type Records } from '@pet-care/core';
+import { kindOf, type Pet, type Records } from '@pet-care/core';
 import type { ReactNode } from 'react';
+import { StoredImage } from '@/components/media/stored-image';
 import { Badge } from '@/components/ui/icon';
+
+export { describePet } from '@pet-care/core';
 
 export const petsInOrder = (records: Records): Pet[] =>
   Object.values(records.pets)
     .filter(({ archived }) => !archived)
     .sort((a, b) => a.name.localeCompare(b.name));
 
-export const kindInWords = (kind: string): string => capitalise(kind.replaceAll('_', ' '));
-
-export const describePet = ({ species, kind, breed }: Pet): string =>
-  [kind ? kindInWords(kind) : species === 'other' ? null : kindInWords(species), breed].filter(Boolean).join(' · ');
-
-export function PetBadge({ pet: { species }, size }: { pet: Pet; size?: number }): ReactNode {
-  return <Badge name={species === 'other' ? 'pawPrint' : species} size={size} />;
+/** The pet's photo, or its kind's icon while there is none to show. */
+export function PetBadge({ pet, size = 40 }: { pet: Pet; size?: number }): ReactNode {
+  const icon = <Badge name={kindOf(pet).icon} size={size} />;
+  return pet.photoKey ? <StoredImage mediaKey={pet.photoKey} size={size} isRound fallback={icon} /> : icon;
 }

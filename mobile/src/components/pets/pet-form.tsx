@@ -1,83 +1,148 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import {
+  AGE_UNITS,
   CATALOGUE,
-  KINDS,
+  ID_LABELS,
   SEXES,
-  SPECIES,
-  field,
-  petFields,
+  capitalise,
+  dateAt,
+  idsFor,
+  microchipHint,
+  suggestBreeds,
+  zoneOf,
   type Household,
+  type KindId,
   type Pet,
-  type Species,
 } from '@pet-care/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import { z } from 'zod';
+import { useForm, useFormContext, useWatch } from 'react-hook-form';
+import { PhotoField } from '@/components/media/photo-field';
 import { Card } from '@/components/ui/card';
 import { changedFields } from '@/components/ui/changed-fields';
 import type { Option } from '@/components/ui/chips';
 import { FormChoice, FormPicker, FormText } from '@/components/ui/form-fields';
 import { FormScreen } from '@/components/ui/form-screen';
 import { goBack } from '@/components/ui/screen';
+import { AS_IF_TYPED, Suggestions } from '@/components/ui/suggestions';
+import { Caption } from '@/components/ui/text';
 import { engine } from '@/state/current-engine';
-import { kindInWords } from './pet-badge';
+import { KindField } from './kind-field';
+import { petFormSchema, petValues, type PetEntry, type PetValues } from './pet-values';
 
-const allergyList = z.string().transform((typed, context) => {
-  const { data, error } = petFields.allergies.safeParse(typed.split(/[,;\n]/).filter((allergy) => allergy.trim()));
-  if (error) context.addIssue(error.issues[0]!.message);
-  return data ?? [];
-});
+const SEX_OPTIONS = SEXES.map((sex): Option<string> => [sex, capitalise(sex)]);
+const AGE_OPTIONS = AGE_UNITS.map((unit): Option<string> => [unit, `${capitalise(unit)}s`]);
+const BIRTH_OPTIONS: Option<PetValues['birthKnown']>[] = [
+  ['exactly', 'Exact date'],
+  ['roughly', 'Rough guess'],
+];
 
-const petFormSchema = z
-  .object({ ...petFields, householdId: field.id, allergies: allergyList })
-  .omit({
-    archived: true,
-    kindName: true,
-    groupSize: true,
-    birthDateIsApproximate: true,
-    legBand: true,
-    tattoo: true,
-    photoKey: true,
-  })
-  // A kind stays behind in the form when the species changes.
-  .transform((pet) => ({
-    ...pet,
-    kind: pet.kind && CATALOGUE[pet.kind].species === pet.species ? pet.kind : null,
-  }));
-type Values = z.input<typeof petFormSchema>;
-type Entry = z.output<typeof petFormSchema>;
+const usePetValues = (): PetValues => useWatch() as PetValues;
 
-const optionsOf = (values: readonly string[]): Option<string>[] => values.map((value) => [value, kindInWords(value)]);
+function KindFields(): ReactNode {
+  const { setValue, formState } = useFormContext<PetValues>();
+  const { kind, breed, groupSize } = usePetValues();
+  const { unnamed, groupNoun, breeds } = CATALOGUE[kind];
+  function change(next: KindId, name?: string): void {
+    // A listed breed belongs to the kind that listed it. One that was typed stays.
+    if (next !== kind && breeds.includes(breed)) setValue('breed', '', AS_IF_TYPED);
+    if (name) setValue('kindName', name, AS_IF_TYPED);
+    setValue('kind', next, AS_IF_TYPED);
+  }
+  return (
+    <>
+      <KindField value={kind} onChange={change} />
+      {unnamed !== undefined && <FormText name="kindName" label="What animal is it?" hint="Optional." />}
+      {!!(groupNoun || groupSize || formState.defaultValues?.groupSize) && (
+        <FormText
+          name="groupSize"
+          label="How many"
+          hint={`Optional. A whole ${groupNoun ?? 'group'} can share one profile.`}
+          inputMode="numeric"
+        />
+      )}
+    </>
+  );
+}
 
-function valuesOf(householdId: string, pet?: Pet): Values {
-  return {
-    householdId,
-    name: pet?.name ?? '',
-    species: pet?.species ?? 'dog',
-    kind: pet?.kind ?? '',
-    breed: pet?.breed ?? '',
-    birthDate: pet?.birthDate ?? '',
-    sex: pet?.sex ?? '',
-    microchipId: pet?.microchipId ?? '',
-    allergies: pet?.allergies.join(', ') ?? '',
-    notes: pet?.notes ?? '',
-  };
+function Photo(): ReactNode {
+  const { setValue } = useFormContext<PetValues>();
+  const { householdId, photoKeys } = usePetValues();
+  return (
+    <PhotoField
+      householdId={householdId}
+      value={photoKeys}
+      onChange={(keys) => setValue('photoKeys', keys, AS_IF_TYPED)}
+      most={1}
+    />
+  );
+}
+
+function BreedField(): ReactNode {
+  const { setValue } = useFormContext<PetValues>();
+  const { kind, breed } = usePetValues();
+  return (
+    <>
+      <FormText name="breed" label="Breed" autoCapitalize="words" autoCorrect={false} />
+      <Suggestions
+        label="Suggested breeds"
+        words={suggestBreeds(kind, breed)}
+        onPick={(picked) => setValue('breed', picked, AS_IF_TYPED)}
+      />
+    </>
+  );
+}
+
+function AgeFields(): ReactNode {
+  const { birthKnown } = usePetValues();
+  return (
+    <>
+      <FormChoice name="birthKnown" label="Birthday" options={BIRTH_OPTIONS} />
+      {birthKnown === 'exactly' ? (
+        <FormPicker name="birthDate" mode="date" label="Birth date" optional />
+      ) : (
+        <>
+          <FormText name="age" label="About how old" inputMode="decimal" />
+          <FormChoice name="ageUnit" label="Counted in" options={AGE_OPTIONS} />
+        </>
+      )}
+    </>
+  );
+}
+
+function IdFields({ saved }: { saved?: Pet }): ReactNode {
+  const values = usePetValues();
+  const animal = { species: CATALOGUE[values.kind].species, kind: values.kind };
+  // An ID that the pet has keeps its field while it is being cleared.
+  const ids = new Set([...idsFor({ ...saved, ...animal }), ...idsFor({ ...values, ...animal })]);
+  return [...ids].map((id) => (
+    <FormText
+      key={id}
+      name={id}
+      label={ID_LABELS[id]}
+      hint={id === 'microchipId' ? microchipHint(values.microchipId) : undefined}
+      autoCapitalize="characters"
+      autoCorrect={false}
+    />
+  ));
 }
 
 export function PetForm({ pet, households }: { pet?: Pet; households: Household[] }): ReactNode {
   const [id] = useState(() => pet?.id ?? engine.newId());
-  const [initial] = useState(() => valuesOf(pet?.householdId ?? households[0]!.id, pet));
-  const form = useForm<Values, unknown, Entry>({ resolver: zodResolver(petFormSchema), defaultValues: initial });
-  const species = useWatch({ control: form.control, name: 'species' }) as Species;
-  const kinds = KINDS.filter((kind) => kind !== species && CATALOGUE[kind].species === species);
+  const [initial] = useState(() => {
+    const { records, now } = engine.store.getState();
+    const householdId = pet?.householdId ?? households[0]!.id;
+    return petValues(householdId, dateAt(now, zoneOf(records, householdId)), pet);
+  });
+  const form = useForm<PetValues, unknown, PetEntry>({ resolver: zodResolver(petFormSchema), defaultValues: initial });
 
-  async function save(entry: Entry): Promise<() => void> {
+  async function save(entry: PetEntry): Promise<() => void> {
     if (!pet) {
       await engine.submit({ name: 'createPet', id, body: { ...entry, id } });
       return () => router.replace(`/pet/${id}`);
     }
-    const body = changedFields(petFormSchema.parse(initial), entry);
+    // A stored value may be one that the form would refuse, such as an age past its limit.
+    const body = changedFields<Partial<PetEntry>>(petFormSchema.safeParse(initial).data ?? {}, entry);
     if (body) await engine.submit({ name: 'editPet', id, body });
     return goBack;
   }
@@ -86,17 +151,20 @@ export function PetForm({ pet, households }: { pet?: Pet; households: Household[
     <FormScreen title={pet ? `Edit ${pet.name}` : 'Add a pet'} form={form} save={save}>
       <Card>
         <FormText name="name" label="Name" autoCapitalize="words" />
-        <FormChoice name="species" label="Species" options={optionsOf(SPECIES)} />
-        {kinds.length > 0 && <FormChoice name="kind" label="Kind" options={optionsOf(kinds)} />}
+        <KindFields />
         {!pet && households.length > 1 && (
           <FormChoice name="householdId" label="Household" options={households.map(({ id, name }) => [id, name])} />
         )}
       </Card>
+      <Caption>Everything from here on is optional.</Caption>
       <Card>
-        <FormText name="breed" label="Breed" hint="Everything from here on is optional." autoCapitalize="words" />
-        <FormPicker name="birthDate" mode="date" label="Birth date" optional />
-        <FormChoice name="sex" label="Sex" options={optionsOf(SEXES)} />
-        <FormText name="microchipId" label="Microchip ID" autoCapitalize="characters" autoCorrect={false} />
+        <Photo />
+        <BreedField />
+        <AgeFields />
+        <FormChoice name="sex" label="Sex" options={SEX_OPTIONS} />
+      </Card>
+      <Card>
+        <IdFields saved={pet} />
         <FormText name="allergies" label="Allergies" hint="Separate them with commas." />
         <FormText name="notes" label="Notes" multiline />
       </Card>

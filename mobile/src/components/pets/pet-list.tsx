@@ -1,6 +1,9 @@
 import {
   byScheduledTime,
+  dateAt,
+  describeAge,
   describeMoment,
+  describePet,
   isRunning,
   may,
   upcomingDoses,
@@ -18,7 +21,7 @@ import { ListCard, ListRow, Section } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Row } from '@/components/ui/layout';
 import { Caption, Text } from '@/components/ui/text';
-import { PetBadge, describePet, petsInOrder } from './pet-badge';
+import { PetBadge, petsInOrder } from './pet-badge';
 import { deletePetForGood, restorePet } from './remove-pet';
 
 export const ownedHouseholds = ({ records, userId }: View): Household[] =>
@@ -54,7 +57,7 @@ function NextCare({ pet, waiting }: { pet: Pet; waiting: Dose[] }): ReactNode {
 
 export function PetList(): ReactNode {
   const view = useView();
-  const { records } = view;
+  const { records, now } = view;
   const pets = petsInOrder(records);
   const waiting = waitingDoses(view);
   const owned = ownedHouseholds(view).map(({ id }) => id);
@@ -74,7 +77,9 @@ export function PetList(): ReactNode {
         <ListCard key={pet.id}>
           <ListRow
             title={pet.name}
-            detail={describePet(pet)}
+            detail={[describePet(pet), describeAge(pet, dateAt(now, zoneOf(records, pet.householdId)))]
+              .filter(Boolean)
+              .join(' · ')}
             leading={<PetBadge pet={pet} size={64} />}
             onPress={() => router.push(`/pet/${pet.id}`)}
           >

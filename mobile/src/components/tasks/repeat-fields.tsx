@@ -86,13 +86,18 @@ export const MinimumGapField = ({ hint }: { hint: string }): ReactNode => (
 );
 
 /** These rules count from the start date, so it belongs beside them. */
-export const countsFromStart = (repeat: Repeat): boolean => ['monthly', 'custom', 'taper'].includes(repeat);
+export const countsFromStart = (repeat: Repeat | ''): boolean => ['monthly', 'custom', 'taper'].includes(repeat);
 
 export function RepeatFields(): ReactNode {
   const repeat = useWatch<TaskValues, 'task.repeat'>({ name: 'task.repeat' });
   return (
     <>
-      <FormChoice name="task.repeat" label="Repeat" options={REPEAT_OPTIONS} />
+      <FormChoice
+        name="task.repeat"
+        label="Repeat"
+        options={REPEAT_OPTIONS}
+        hint={repeat ? undefined : 'From the label or your vet.'}
+      />
       {repeat === 'weekly' && <Weekdays />}
       {repeat === 'monthly' && (
         <Row>
@@ -119,7 +124,7 @@ export function RepeatFields(): ReactNode {
           />
         </>
       )}
-      {repeat !== 'taper' && repeat !== 'as_needed' && <TimesField name="task.times" />}
+      {!['', 'taper', 'as_needed'].includes(repeat) && <TimesField name="task.times" />}
     </>
   );
 }

@@ -6,8 +6,9 @@ import { Button } from '@/components/ui/button';
 import { ListCard, ListRow, Section } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Badge } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
 import { Caption } from '@/components/ui/text';
-import { TaskStarters } from './task-starters';
+import { TaskStarters, openRoutines } from './task-starters';
 import { summariseTask } from './task-summary';
 import { TASK_TYPE_LOOKS } from './task-types';
 import { waitingDoses } from './waiting-doses';
@@ -47,12 +48,27 @@ export function ScheduleList({ pet }: { pet: Pet }): ReactNode {
         <EmptyState
           icon="clock"
           title="No care tasks"
-          message={isOwner ? 'Start from one of these, or add your own.' : "The household's owner adds them."}
+          message={
+            isOwner ? `Pick from the usual care for ${pet.name}, or add your own.` : "The household's owner adds them."
+          }
         >
           {isOwner && <TaskStarters pet={pet} />}
         </EmptyState>
       )}
-      {isOwner && <Button label="Add care task" icon="plus" onPress={() => router.push(`/task/new?petId=${pet.id}`)} />}
+      {isOwner && (
+        <Row wrap>
+          <Button
+            label="Add care task"
+            icon="plus"
+            look={current.length > 0 ? 'main' : 'plain'}
+            grow
+            onPress={() => router.push(`/task/new?petId=${pet.id}`)}
+          />
+          {current.length > 0 && (
+            <Button label="Templates" icon="listChecks" look="soft" grow onPress={() => openRoutines(pet)} />
+          )}
+        </Row>
+      )}
       {ended.length > 0 && <Section title="Ended">{list(ended)}</Section>}
     </>
   );

@@ -20,8 +20,13 @@ import { taskFormSchema, type TaskEntry, type TaskValues } from './task-values';
 const DOSES_PREVIEWED = 3;
 
 function recordsIfSaved(view: View, { task, stock, ...values }: TaskValues, before?: TaskEntry): Records | undefined {
-  // The schedule can be previewed before the title and the stock are filled in.
-  const draft = { ...values, task: { ...task, title: task.title.trim() || '…' }, stock: { ...stock, stockDoses: '0' } };
+  // The schedule can be previewed before the title, the amount and the stock are filled in.
+  const noAmount = task.dosesPerIntake === '' && task.repeat !== 'taper' && { dosesPerIntake: '1', medicationId: '' };
+  const draft = {
+    ...values,
+    task: { ...task, ...noAmount, title: task.title.trim() || '…' },
+    stock: { ...stock, stockDoses: '0' },
+  };
   const { data: entry } = taskFormSchema.safeParse(draft);
   try {
     return entry && recordsAfter(view, commandsFor(entry, before));

@@ -5,7 +5,7 @@ import {
   dateAt,
   describeDuration,
   describeMoment,
-  isMedicine,
+  type Routine,
   zoneOf,
   type Command,
   type Pet,
@@ -24,19 +24,28 @@ import { ask } from '@/components/ui/question';
 import { goBack } from '@/components/ui/screen';
 import { engine } from '@/state/current-engine';
 import { MinimumGapField, RepeatFields, countsFromStart } from './repeat-fields';
+import { RoutineChoice } from './routine-choice';
 import { SchedulePreview } from './schedule-preview';
 import { commandsFor, recordsAfter } from './task-commands';
-import { STARTERS, type Starter } from './task-starters';
 import { TASK_TYPE_LOOKS } from './task-types';
-import { NEW_MEDICINE, initialValues, taskFormSchema, type TaskEntry, type TaskValues } from './task-values';
+import {
+  NEW_MEDICINE,
+  initialValues,
+  routineValues,
+  takesAmount,
+  taskFormSchema,
+  type TaskEntry,
+  type TaskValues,
+} from './task-values';
 
 const TYPE_OPTIONS = TASK_TYPES.map((type): Option<string> => [type, TASK_TYPE_LOOKS[type].label]);
 
 function StockFields({ petId }: { petId: string }): ReactNode {
   const { records } = useView();
-  const { type, repeat, medicationId } = useWatch<TaskValues, 'task'>({ name: 'task' });
+  const task = useWatch<TaskValues, 'task'>({ name: 'task' });
+  const { repeat, medicationId } = task;
   const { errors } = useFormState<TaskValues>();
-  if (!isMedicine({ type, medicationId: medicationId || null }) && !errors.task?.dosesPerIntake) return null;
+  if (!takesAmount(task) && !errors.task?.dosesPerIntake) return null;
   const medications = Object.values(records.medications).filter(
     (medication) => medication.petId === petId && !medication.deletedAt,
   );
@@ -64,7 +73,7 @@ function StockFields({ petId }: { petId: string }): ReactNode {
         <FormText
           name="task.dosesPerIntake"
           label="Amount each time"
-          hint={unit && `Counted in: ${unit}`}
+          hint={`From the label or your vet.${unit ? ` Counted in: ${unit}` : ''}`}
           inputMode="decimal"
         />
       )}
@@ -74,7 +83,8 @@ function StockFields({ petId }: { petId: string }): ReactNode {
 
 function MoreOptions(): ReactNode {
   const [isOpen, setOpen] = useState(false);
-  const { type, repeat, persistent, medicationId } = useWatch<TaskValues, 'task'>({ name: 'task' });
+  const task = useWatch<TaskValues, 'task'>({ name: 'task' });
+  const { repeat, persistent } = task;
   const { errors } = useFormState<TaskValues>();
   const hasError = !!(errors.minGapHours ?? errors.task?.startDate ?? errors.task?.endDate ?? errors.task?.nagMinutes);
   if (hasError && !isOpen) setOpen(true);
@@ -103,7 +113,7 @@ function MoreOptions(): ReactNode {
       {isScheduled && persistent && (
         <FormText name="task.nagMinutes" label="Minutes between reminders" inputMode="numeric" />
       )}
-      {isScheduled && (isMedicine({ type, medicationId: medicationId || null }) || errors.minGapHours) && (
+      {isScheduled && (takesAmount(task) || errors.minGapHours) && (
         <MinimumGapField hint="Optional. Without it, a dose is “too soon” within half the usual interval." />
       )}
     </Card>
@@ -125,19 +135,15 @@ async function acceptsUnusualGap(task: Task, commands: Command[]): Promise<boole
   });
 }
 
-export function TaskForm({
-  pet,
-  task,
-  starter = STARTERS.Medicine!,
-}: {
-  pet: Pet;
-  task?: Task;
-  starter?: Starter;
-}): ReactNode {
+export function TaskForm({ pet, task, routine }: { pet: Pet; task?: Task; routine?: Routine }): ReactNode {
   const { records, now } = useView();
   const [initial] = useState(() => {
-    const startDate = dateAt(now, zoneOf(records, pet.householdId));
-    return initialValues(task ?? { ...starter, id: engine.newId(), petId: pet.id, startDate }, engine.newId());
+    const start = task ?? {
+      id: engine.newId(),
+      petId: pet.id,
+      startDate: dateAt(now, zoneOf(records, pet.householdId)),
+    };
+    return routine ? routineValues(routine, start, engine.newId()) : initialValues(start, engine.newId());
   });
   const [before] = useState(() => task && taskFormSchema.parse(initial));
   const form = useForm<TaskValues, unknown, TaskEntry>({
@@ -154,6 +160,7 @@ export function TaskForm({
 
   return (
     <FormScreen title={task ? `Edit ${task.title}` : `New task for ${pet.name}`} form={form} save={save}>
+      {!task && !routine && <RoutineChoice pet={pet} />}
       <Card>
         <FormText name="task.title" label="Title" placeholder="What is given or done" />
         <RepeatFields />

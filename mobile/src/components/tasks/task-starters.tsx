@@ -1,34 +1,19 @@
-// Templates for a first task. They only fill in the form, and the medicine one suggests nothing.
-import type { Pet, TaskType } from '@pet-care/core';
+// Ways into a first task. They add nothing by themselves.
+import { ANY_MEDICINE, type Pet, type Routine } from '@pet-care/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
-import { TASK_TYPE_LOOKS } from './task-types';
 
-export interface Starter {
-  type: TaskType;
-  title: string;
-  times: string[];
-}
+export const openRoutines = (pet: Pet): void => router.push(`/task/routine?petId=${pet.id}`);
 
-export const STARTERS: Record<string, Starter> = {
-  Medicine: { type: 'medication', title: '', times: ['08:00'] },
-  Meals: { type: 'meal', title: 'Meal', times: ['07:30', '18:00'] },
-  Walk: { type: 'walk', title: 'Walk', times: ['17:00'] },
-};
+export const openTemplate = (pet: Pet, { title }: Routine): void =>
+  router.push({ pathname: '/task/new', params: { petId: pet.id, routine: title } });
 
 export function TaskStarters({ pet }: { pet: Pet }): ReactNode {
-  return Object.entries(STARTERS)
-    .filter(([, { type }]) => type !== 'walk' || pet.species === 'dog')
-    .map(([name, { type }]) => (
-      <Button
-        key={name}
-        label={name}
-        spokenAs={`Add ${name.toLowerCase()}`}
-        icon={TASK_TYPE_LOOKS[type].icon}
-        look="soft"
-        compact
-        onPress={() => router.push(`/task/new?petId=${pet.id}&starter=${name}`)}
-      />
-    ));
+  return (
+    <>
+      <Button label="Set up a routine" icon="listChecks" onPress={() => openRoutines(pet)} />
+      <Button label="Add a medicine" icon="pill" look="soft" onPress={() => openTemplate(pet, ANY_MEDICINE)} />
+    </>
+  );
 }

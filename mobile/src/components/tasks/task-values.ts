@@ -1,7 +1,12 @@
 // The task form's text values, and how they become the core's input. Errors land on the field of the same name.
 import {
+  ANY_MEDICINE,
   dayOfDate,
   field,
+  hasRhythm,
+  isMedicine,
+  taskOfRoutine,
+  type Routine,
   medicationFields,
   monthDayOf,
   newTaskInput,
@@ -11,7 +16,6 @@ import {
   type TaskType,
 } from '@pet-care/core';
 import { z } from 'zod';
-import type { Starter } from './task-starters';
 
 /** The stock choice that makes a new medicine with the task. */
 export const NEW_MEDICINE = 'new';
@@ -30,7 +34,8 @@ export interface TaskValues {
     type: TaskType;
     title: string;
     instructions: string;
-    repeat: Repeat;
+    /** Empty until it is chosen, in a template that suggests no interval. */
+    repeat: Repeat | '';
     times: string[];
     weekdays: number[];
     monthDay: string;
@@ -50,19 +55,18 @@ export interface TaskValues {
   stock: { id: string; unit: string; stockDoses: string };
 }
 
-export function initialValues(
-  task: Partial<Task> & Starter & Pick<Task, 'id' | 'petId' | 'startDate'>,
-  medicationId: string,
-): TaskValues {
+type Start = Pick<Task, 'id' | 'petId' | 'startDate'>;
+
+export function initialValues(task: Partial<Task> & Start, medicationId: string): TaskValues {
   const startDay = dayOfDate(task.startDate);
   const isInWeeks = !!task.everyNDays && task.everyNDays % 7 === 0;
-  const times = task.times.length > 0 ? task.times : ['08:00'];
+  const times = task.times?.length ? task.times : ['08:00'];
   return {
     task: {
       id: task.id,
       petId: task.petId,
-      type: task.type,
-      title: task.title,
+      type: task.type ?? 'medication',
+      title: task.title ?? '',
       instructions: task.instructions ?? '',
       repeat: task.weekdays ? 'weekly' : (task.repeat ?? 'daily'),
       times,
@@ -90,6 +94,18 @@ export function initialValues(
   };
 }
 
+/** A template with no rhythm leaves how much, how often and when empty, so that each has to be entered. */
+export function routineValues(routine: Routine, start: Start, medicationId: string): TaskValues {
+  if (hasRhythm(routine)) return initialValues({ ...start, ...taskOfRoutine(routine, start.startDate) }, medicationId);
+  const title = routine === ANY_MEDICINE ? '' : routine.title;
+  const values = initialValues({ ...start, type: routine.type, title, times: [''] }, medicationId);
+  return { ...values, task: { ...values.task, repeat: '', dosesPerIntake: '' } };
+}
+
+/** Meals, walks and chores have no amount to enter. */
+export const takesAmount = ({ type, medicationId }: TaskValues['task']): boolean =>
+  isMedicine({ type, medicationId: medicationId || null });
+
 /** Leaves out the fields that the form is hiding, so that they can't fail unseen. */
 function visibleFields({ task, intervalUnit, minGapHours, stock }: TaskValues): object {
   const { repeat, everyNDays } = task;
@@ -107,7 +123,7 @@ function visibleFields({ task, intervalUnit, minGapHours, stock }: TaskValues): 
       everyNDays: when(repeat === 'custom', isInWeeks ? Number(everyNDays) * 7 : everyNDays),
       steps: when(repeat === 'taper', task.steps),
       maxPerDay: when(repeat === 'as_needed', task.maxPerDay),
-      dosesPerIntake: repeat === 'taper' ? 1 : task.dosesPerIntake,
+      dosesPerIntake: repeat === 'taper' || (!takesAmount(task) && !task.dosesPerIntake) ? 1 : task.dosesPerIntake,
       nagMinutes: isNagging ? task.nagMinutes : undefined,
       medicationId: isNewMedicine ? stock.id : task.medicationId,
     },
@@ -118,6 +134,7 @@ function visibleFields({ task, intervalUnit, minGapHours, stock }: TaskValues): 
 
 export const taskFormSchema = z
   .custom<TaskValues>()
+  .refine(({ task }) => task.repeat !== '', { path: ['task', 'repeat'], error: 'Choose how often it repeats.' })
   .transform(visibleFields)
   .pipe(
     z.object({

@@ -86,9 +86,11 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { corner, type Colour, type Tone } from '@/theme';
+import { DRAWN_ANIMALS } from './drawn-animals';
 import { usePalette } from './palette';
 
 const ICONS = {
+  ...DRAWN_ANIMALS,
   activity: Activity,
   alarmClock: AlarmClock,
   batteryWarning: BatteryWarning,

@@ -2,6 +2,9 @@ import type { ReactNode } from 'react';
 import { Button } from './button';
 import { Row } from './layout';
 
+/** For react-hook-form's `setValue`. */
+export const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
+
 interface Props {
   label: string;
   words: readonly string[];
