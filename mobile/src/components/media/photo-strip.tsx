@@ -3,14 +3,14 @@ import { Pressable, View, useWindowDimensions } from 'react-native';
 import { Row } from '@/components/ui/layout';
 import { openSheet } from '@/components/ui/sheet';
 import { pressedLook } from '@/theme';
-import { FileNotHere, UnreadablePicture } from './file-trouble';
+import { FileNotHere, UnreadablePicture } from './file-states';
 import { Picture } from './picture';
 import { StoredImage } from './stored-image';
-import { useFile } from './use-files';
+import { useFileAddress } from './use-files';
 
 function LargePhoto({ mediaKey, label }: { mediaKey: string; label: string }): ReactNode {
   const { height } = useWindowDimensions();
-  const file = useFile(mediaKey, 'address');
+  const file = useFileAddress(mediaKey);
   const [isUnreadable, setUnreadable] = useState(false);
   if (!file.data) return <FileNotHere file={file} />;
   if (isUnreadable) return <UnreadablePicture />;

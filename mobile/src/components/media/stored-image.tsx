@@ -4,7 +4,7 @@ import { Icon } from '@/components/ui/icon';
 import { usePalette } from '@/components/ui/palette';
 import { corner } from '@/theme';
 import { Picture } from './picture';
-import { useFile } from './use-files';
+import { useFileAddress } from './use-files';
 
 interface Props {
   mediaKey: string;
@@ -19,7 +19,7 @@ interface Props {
 /** A square cut of a stored picture. */
 export function StoredImage({ mediaKey, size, isRound, label, fallback }: Props): ReactNode {
   const { mutedWash } = usePalette();
-  const { data: address, isError } = useFile(mediaKey, 'address');
+  const { data: address, isError } = useFileAddress(mediaKey);
   const [unreadable, setUnreadable] = useState<string>();
   const canShow = address && address !== unreadable;
   if (!canShow && fallback) return fallback;

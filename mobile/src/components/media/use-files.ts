@@ -11,10 +11,10 @@ export const useIsOnDevice = (key: string): boolean => useStore(engine.files.sto
 const useIsOffline = (): boolean => useDevice(({ connection }) => connection === 'offline');
 
 /** Fetches the file if need be, and tries again when the connection is back. */
-export function useFile(key: string, form: 'address' | 'base64'): UseQueryResult<string> {
+export function useFileAddress(key: string): UseQueryResult<string> {
   const query = useQuery({
-    queryKey: ['file', form, key],
-    queryFn: () => engine.files[form](key),
+    queryKey: ['file', key],
+    queryFn: () => engine.files.address(key),
     // The file may well be on the device, which is also its only cache.
     networkMode: 'always',
     retry: false,

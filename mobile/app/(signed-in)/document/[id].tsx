@@ -1,0 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { DocumentScreen } from '@/components/documents/document-screen';
+import { useDevice } from '@/components/shell/use-device';
+import { MissingScreen } from '@/components/ui/empty-state';
+
+export default function DocumentRoute(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const document = useDevice(({ records }) => records.documents[id]);
+  return document ? <DocumentScreen document={document} /> : <MissingScreen subject="document" />;
+}
