@@ -1,36 +1,12 @@
 // Files live in IndexedDB which, unlike Cache Storage, needs no HTTPS.
+import { createStore, del, get, keys, set } from 'idb-keyval';
 import type { FileStore } from '@/state/ports';
 
-const STORE = 'files';
-
+const store = createStore('pet-care-files', 'files');
 const addresses = new Map<string, string>();
 
-function openDatabase(): Promise<IDBDatabase> {
-  const request = indexedDB.open('pet-care-files');
-  request.onupgradeneeded = () => request.result.createObjectStore(STORE);
-  return new Promise((resolve, reject) => {
-    request.onsuccess = () => resolve(request.result);
-    request.onerror = () => reject(request.error);
-  });
-}
-
-/** Resolves once the transaction has reached the disk. */
-async function transact<Result>(
-  mode: IDBTransactionMode,
-  act: (store: IDBObjectStore) => IDBRequest<Result>,
-): Promise<Result> {
-  const database = await openDatabase();
-  const transaction = database.transaction(STORE, mode, { durability: 'strict' });
-  const request = act(transaction.objectStore(STORE));
-  database.close();
-  return new Promise((resolve, reject) => {
-    transaction.oncomplete = () => resolve(request.result);
-    transaction.onabort = () => reject(transaction.error);
-  });
-}
-
 async function read(name: string): Promise<Blob> {
-  const file = await transact<Blob | undefined>('readonly', (store) => store.get(name));
+  const file = await get<Blob>(name, store);
   if (!file) throw new Error('This file is no longer in this browser. Reload the page to fetch it again.');
   return file;
 }
@@ -42,14 +18,11 @@ async function address(name: string): Promise<string> {
 }
 
 export const files: FileStore = {
-  names: async () => (await transact('readonly', (store) => store.getAllKeys())) as string[],
-
-  async write(name, bytes, type) {
-    await transact('readwrite', (store) => store.put(new Blob([bytes], { type }), name));
-  },
+  names: () => keys<string>(store),
+  write: (name, bytes, type) => set(name, new Blob([bytes], { type }), store),
 
   async remove(name) {
-    await transact('readwrite', (store) => store.delete(name));
+    await del(name, store);
     URL.revokeObjectURL(addresses.get(name) ?? '');
     addresses.delete(name);
   },

@@ -1,37 +1,18 @@
 // A document's picture or pages, or the reason why they can't be shown.
 import { isImage, type PetDocument } from '@pet-care/core';
-import { Suspense, lazy, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { FileNotHere, UnreadablePicture } from '@/components/media/file-states';
 import { Picture } from '@/components/media/picture';
 import { useFileAddress } from '@/components/media/use-files';
-import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
-import { EmptyState, Skeleton } from '@/components/ui/empty-state';
-import { engine } from '@/state/current-engine';
-import { space } from '@/theme';
-import type { PdfTrouble } from './pdf-pages';
-
-const PdfPages = lazy(() => import('./pdf-pages'));
-
-const PDF_TROUBLES = {
-  locked: { icon: 'lock', title: 'This PDF needs a password', message: 'Open a copy in another app to enter it.' },
-  damaged: {
-    icon: 'fileText',
-    title: "This PDF can't be read",
-    message: 'It may be damaged. Another app may open it.',
-  },
-} as const;
-
-const Padded = ({ children }: { children: ReactNode }): ReactNode => (
-  <ScrollView contentContainerStyle={styles.padded}>{children}</ScrollView>
-);
+import { InsteadOfDocument, OpenCopyButton } from './document-parts';
+import { PdfView } from './pdf-view';
 
 /** Gives its child `zoom` times the room that there is, to scroll both ways. */
 function Zoomed({ zoom, children }: { zoom: number; children: ReactNode }): ReactNode {
   const [room, setRoom] = useState<LayoutRectangle>();
   return (
-    <ScrollView tabIndex={0} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)} style={styles.fill}>
+    <ScrollView onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)} style={{ flex: 1 }}>
       <ScrollView tabIndex={0} horizontal>
         {room && <View style={{ width: room.width * zoom, height: room.height * zoom }}>{children}</View>}
       </ScrollView>
@@ -40,64 +21,28 @@ function Zoomed({ zoom, children }: { zoom: number; children: ReactNode }): Reac
 }
 
 export function DocumentView({ document, zoom }: { document: PetDocument; zoom: number }): ReactNode {
-  const { title, storageKey, mimeType } = document;
-  const file = useFileAddress(storageKey);
-  const [trouble, setTrouble] = useState<PdfTrouble>();
-  const openCopy = <Button label="Open a copy" look="soft" compact onPress={() => engine.files.share(document)} />;
-
+  const file = useFileAddress(document.storageKey);
+  const [isUnreadable, setUnreadable] = useState(false);
   if (!file.data) {
     return (
-      <Padded>
+      <InsteadOfDocument>
         <FileNotHere file={file} />
-      </Padded>
+      </InsteadOfDocument>
     );
   }
-  if (trouble && trouble !== 'partial') {
+  if (!isImage(document.mimeType)) return <PdfView document={document} zoom={zoom} />;
+  if (isUnreadable) {
     return (
-      <Padded>
-        {isImage(mimeType) ? (
-          <UnreadablePicture>{openCopy}</UnreadablePicture>
-        ) : (
-          <EmptyState {...PDF_TROUBLES[trouble]}>{openCopy}</EmptyState>
-        )}
-      </Padded>
+      <InsteadOfDocument>
+        <UnreadablePicture>
+          <OpenCopyButton document={document} />
+        </UnreadablePicture>
+      </InsteadOfDocument>
     );
   }
-  if (isImage(mimeType)) {
-    return (
-      <Zoomed zoom={zoom}>
-        <Picture address={file.data} label={title} fit="contain" onError={() => setTrouble('damaged')} />
-      </Zoomed>
-    );
-  }
-  const loading = (
-    <Padded>
-      <Skeleton heights={[320]} />
-    </Padded>
-  );
   return (
-    <>
-      {trouble && (
-        <View style={styles.padded}>
-          <Banner tone="attention" icon="info" message="Parts of this PDF can't be shown here." trailing={openCopy} />
-        </View>
-      )}
-      <View style={styles.fill}>
-        <Suspense fallback={loading}>
-          <PdfPages
-            title={title}
-            zoom={zoom}
-            load={() => engine.files.base64(storageKey)}
-            onTrouble={async (found) => setTrouble(found)}
-            dom={{ style: styles.fill }}
-          />
-        </Suspense>
-      </View>
-    </>
+    <Zoomed zoom={zoom}>
+      <Picture address={file.data} label={document.title} fit="contain" onError={() => setUnreadable(true)} />
+    </Zoomed>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  padded: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-});

@@ -101,7 +101,9 @@ export default function PdfPages({ title, zoom, load, onTrouble }: Props): React
     });
     opening
       .then(({ promise }) => promise)
-      .then(setPdf, ({ name }: Error) => isWanted && report(name === 'PasswordException' ? 'locked' : 'damaged'));
+      .then(setPdf, ({ name }: Error) => {
+        if (isWanted) void report(name === 'PasswordException' ? 'locked' : 'damaged');
+      });
     return () => {
       isWanted = false;
       opening.then((task) => task.destroy()).catch(() => undefined);

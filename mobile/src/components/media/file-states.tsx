@@ -5,7 +5,7 @@ import { EmptyState, Skeleton } from '@/components/ui/empty-state';
 import { failureMessage } from '@/components/ui/toast-store';
 
 /** Stands in for a file that is being fetched, or couldn't be. */
-export function FileNotHere({ file }: { file: UseQueryResult<string> }): ReactNode {
+export function FileNotHere({ file }: { file: UseQueryResult }): ReactNode {
   if (!file.isError) return <Skeleton heights={[320]} />;
   return (
     <EmptyState icon="cloudOff" title="Not on this device yet" message={failureMessage(file.error)}>
