@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { judgeFile } from '../src';
+import { fileNameFor, judgeFile } from '../src';
 
 /** The start of an ISO media file: its major brand, then those it is compatible with. */
 function container(major, ...compatible) {
@@ -29,3 +29,12 @@ test.each([
   ['an SVG', Buffer.from('<svg xmlns="http://www.w3.org/2000/svg"/>')],
   ['three bytes', Buffer.from('%PD')],
 ])('%s is refused', (_name, bytes) => expect(() => judgeFile(bytes)).toThrow('Choose a JPEG, PNG, HEIC or PDF.'));
+
+test.each([
+  ['Blood panel 3/2027', 'Blood panel 3 2027.pdf'],
+  ['../..', 'Document.pdf'],
+  ['Прививка 🐕\n"A"', 'Прививка 🐕 A.pdf'],
+  ['🐕'.repeat(61), `${'🐕'.repeat(60)}.pdf`],
+])('a copy of %j is named %j', (title, name) => {
+  expect(fileNameFor({ title, mimeType: 'application/pdf' } as never)).toBe(name);
+});

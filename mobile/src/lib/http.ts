@@ -22,8 +22,7 @@ export function createHttp(baseURL: string): Http {
       method,
       url: path,
       data: file ? formWith(file) : body,
-      // Android takes the form's type from this header, and axios would otherwise call it URL-encoded.
-      headers: { ...headers, ...(file && { 'content-type': 'multipart/form-data' }) },
+      headers,
       signal,
       timeout,
       ...(expectsBytes && READ_BYTES),

@@ -3,6 +3,11 @@ import { MOST_MEDIA_BYTES, fileTooLarge } from '@pet-care/core';
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
+/** On Android, a `content:` address is the person's own original and not a copy. */
+function discard(uri: string): void {
+  if (uri.startsWith('file:')) new File(uri).delete();
+}
+
 export async function takeFile(uri: string): Promise<Uint8Array<ArrayBuffer>> {
   const file = new File(uri);
   try {
@@ -10,7 +15,7 @@ export async function takeFile(uri: string): Promise<Uint8Array<ArrayBuffer>> {
     if (file.size > MOST_MEDIA_BYTES) throw fileTooLarge();
     return await file.bytes();
   } finally {
-    file.delete();
+    discard(uri);
   }
 }
 
@@ -30,6 +35,6 @@ export async function takePhoto(
     return await takeFile((await scaled.saveAsync({ format: SaveFormat.JPEG, compress: quality })).uri);
   } finally {
     for (const image of held) image.release();
-    new File(uri).delete();
+    discard(uri);
   }
 }

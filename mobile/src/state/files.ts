@@ -40,7 +40,7 @@ const namesFiles = (state: DeviceState, before: DeviceState): boolean =>
   (['pets', 'symptoms', 'documents'] as const).some((table) => state.records[table] !== before.records[table]) ||
   (state.queue !== before.queue && before.queue.some((write) => keysInWrite(write).length > 0));
 
-export function createFiles(device: Device, backend: Backend, ..._unused: unknown[]): Files {
+export function createFiles(device: Device, backend: Backend): Files {
   const { ports } = device;
   const store = createStore<{ names: ReadonlySet<string> }>(() => ({ names: new Set() }));
   const inTurn = oneAtATime();
