@@ -30,10 +30,13 @@ export const petSchema = z.object({
 });
 export type Pet = z.output<typeof petSchema>;
 
+/** "Guinea pig" is `guinea_pig`. */
+const underscored = (kind: unknown): unknown => (typeof kind === 'string' ? kind.trim().replace(/[\s-]+/g, '_') : kind);
+
 export const petFields = {
   name: field.text(80, "Enter the pet's name."),
   species: field.oneOf(SPECIES),
-  kind: field.orNone(field.oneOf(KINDS)),
+  kind: field.orNone(z.preprocess(underscored, field.oneOf(KINDS))),
   kindName: field.orNone(field.text(40)),
   groupSize: field.orNone(field.wholeNumber(2, 9999)),
   breed: field.orNone(field.text(80)),
