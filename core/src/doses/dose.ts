@@ -49,15 +49,13 @@ function readDose(record: DoseRecord, untracked: boolean, now: number): Dose {
   };
 }
 
-/** A settled dose keeps its own title, amount and time. An open one follows the schedule. */
-export function doseOfPlan(records: Records, task: Task, plan: PlannedDose, now: number): Dose {
+/** Plans are remembered for each version of a task, so one plan never meets two titles. */
+const blankRecords = new WeakMap<PlannedDose, DoseRecord>();
+
+function blankRecord(task: Task, plan: PlannedDose): DoseRecord {
   const date = dateOfDay(plan.day);
-  const id = doseId(task.id, date, plan.slotId);
-  const record = records.doseEvents[id];
-  const untracked = plan.untracked || plan.withdrawn;
-  if (record && settlingAction(record.actions)) return readDose(record, untracked, now);
-  const planned: DoseRecord = {
-    id,
+  const record = {
+    id: doseId(task.id, date, plan.slotId),
     householdId: task.householdId,
     taskId: task.id,
     date,
@@ -65,9 +63,19 @@ export function doseOfPlan(records: Records, task: Task, plan: PlannedDose, now:
     title: task.title,
     amount: plan.amount,
     medicationId: plan.medicationId,
-    actions: record?.actions ?? [],
+    actions: [],
   };
-  return readDose(planned, untracked, now);
+  blankRecords.set(plan, record);
+  return record;
+}
+
+/** A settled dose keeps its own title, amount and time. An open one follows the schedule. */
+export function doseOfPlan(records: Records, task: Task, plan: PlannedDose, now: number): Dose {
+  const blank = blankRecords.get(plan) ?? blankRecord(task, plan);
+  const record = records.doseEvents[blank.id];
+  const untracked = plan.untracked || plan.withdrawn;
+  if (!record) return readDose(blank, untracked, now);
+  return readDose(settlingAction(record.actions) ? record : { ...blank, actions: record.actions }, untracked, now);
 }
 
 /** For a record that no plan matches: an as-needed dose, or one whose time an edit has removed. */

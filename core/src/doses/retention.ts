@@ -1,6 +1,6 @@
 // Which dose records a device keeps. Older history is read from the server when someone asks for it.
 import type { DoseRecord } from '../records/dose';
-import { filterTable, type Records } from '../records/records';
+import { doseList, filterTable, type Records } from '../records/records';
 import { DAY, toIso } from '../time/calendar';
 import { unsettledReports } from './actions';
 
@@ -17,15 +17,20 @@ export function latestActivity({ scheduledAt, actions }: DoseRecord): string {
 export function withoutOldDoses(records: Records, now: number): Records {
   const since = keptSince(now);
   const countByTask = new Map<string, number>();
-  const dropped = new Set<string>();
-  const newestFirst = Object.values(records.doseEvents)
-    .map((dose) => ({ dose, activity: latestActivity(dose) }))
-    .sort((a, b) => (a.activity < b.activity ? 1 : -1));
-  for (const { dose, activity } of newestFirst) {
-    const count = (countByTask.get(dose.taskId) ?? 0) + 1;
-    countByTask.set(dose.taskId, count);
-    const isAmongLatest = count <= KEPT_PER_TASK && !records.tasks[dose.taskId]?.deletedAt;
-    if (activity < since && !isAmongLatest && unsettledReports(dose.actions).length === 0) dropped.add(dose.id);
+  const count = ({ taskId }: DoseRecord): number =>
+    countByTask.set(taskId, (countByTask.get(taskId) ?? 0) + 1).get(taskId)!;
+  const old: { dose: DoseRecord; activity: string }[] = [];
+  for (const dose of doseList(records.doseEvents)) {
+    const activity = latestActivity(dose);
+    if (activity < since) old.push({ dose, activity });
+    else count(dose);
   }
-  return { ...records, doseEvents: filterTable(records.doseEvents, (dose) => !dropped.has(dose.id)) };
+
+  const dropped = new Set<DoseRecord>();
+  for (const { dose } of old.sort((a, b) => (a.activity < b.activity ? 1 : -1))) {
+    const isAmongLatest = count(dose) <= KEPT_PER_TASK && !records.tasks[dose.taskId]?.deletedAt;
+    if (!isAmongLatest && unsettledReports(dose.actions).length === 0) dropped.add(dose);
+  }
+  if (dropped.size === 0) return records;
+  return { ...records, doseEvents: filterTable(records.doseEvents, (dose) => !dropped.has(dose)) };
 }

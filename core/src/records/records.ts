@@ -61,9 +61,8 @@ export function withRecords(records: Records, lists: Partial<RecordLists>): Reco
 }
 
 export function filterTable<Row>(table: Record<string, Row>, keep: (row: Row) => boolean): Record<string, Row> {
-  const entries = Object.entries(table);
-  const kept = entries.filter(([, row]) => keep(row));
-  return kept.length === entries.length ? table : Object.fromEntries(kept);
+  if (Object.values(table).every(keep)) return table;
+  return Object.fromEntries(Object.entries(table).filter(([, row]) => keep(row)));
 }
 
 /** Removes whatever belongs to a household, pet or task that isn't there. */

@@ -62,7 +62,7 @@ function applyRevision(before: PlannedDose[], revision: Revision, day: number): 
   return [...fixed, ...revised];
 }
 
-export function plannedDosesOn(task: Task, day: number): PlannedDose[] {
+function workOutDay(task: Task, day: number): PlannedDose[] {
   const base = baseRevisionIndex(task, day);
   const createdAt = effectiveAt(task.revisions[0]!);
   let doses = dosesOfRevision(task.revisions[base]!, day);
@@ -73,6 +73,19 @@ export function plannedDosesOn(task: Task, day: number): PlannedDose[] {
     doses = applyRevision(doses, revision, day);
   }
   return doses.sort((a, b) => a.at - b.at);
+}
+
+const REMEMBERED_DAYS = 32;
+const daysOf = remembered((_task: Task) => new Map<number, readonly PlannedDose[]>());
+
+/** Today and the alarm plan ask for the same few days after every tap. */
+export function plannedDosesOn(task: Task, day: number): readonly PlannedDose[] {
+  const days = daysOf(task);
+  if (!days.has(day)) {
+    if (days.size >= REMEMBERED_DAYS) days.clear();
+    days.set(day, workOutDay(task, day));
+  }
+  return days.get(day)!;
 }
 
 /** The first day from `fromDay` on for which some revision near it in time has doses. */

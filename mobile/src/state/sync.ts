@@ -1,12 +1,13 @@
 // Brings the local copy up to date with the server.
 import {
   Refusal,
+  TABLES,
+  filterTable,
   syncPageSchema,
   withRecords,
   withoutEntries,
   withoutOldDoses,
   withoutOrphans,
-  withoutPets,
   type Records,
   type SyncPage,
 } from '@pet-care/core';
@@ -27,20 +28,30 @@ export interface Sync {
   receive(event: RemoteEvent): Promise<void>;
 }
 
-function withPages(before: Records, pages: SyncPage[], now: number): Records {
+function withoutHouseholds(records: Records, ids: string[]): Records {
+  if (ids.length === 0) return records;
+  const isOfOthers = (row: object): boolean => !('householdId' in row && ids.includes(row.householdId as string));
+  return Object.fromEntries(TABLES.map((table) => [table, filterTable<object>(records[table], isOfOthers)])) as Records;
+}
+
+function withPages(before: Records, pages: SyncPage[], since: string | undefined, now: number): Records {
   let records = before;
-  for (const page of pages) {
-    records = withoutPets(
-      records,
-      Object.values(records.pets)
-        .filter(({ id, householdId }) => page.restarted.includes(householdId) || page.deletedPetIds.includes(id))
-        .map(({ id }) => id),
-    );
-    // Every page has all the households, memberships and entitlements.
-    records = withRecords({ ...records, households: {}, memberships: {}, entitlements: {} }, page);
+  for (const [index, page] of pages.entries()) {
+    // A page with nothing new is empty. Any other has all the households, memberships and entitlements.
+    if (page.cursor === (pages[index - 1]?.cursor ?? since)) continue;
+    const kept = withoutHouseholds(records, page.restarted);
+    records = withRecords({ ...kept, households: {}, memberships: {}, entitlements: {} }, page);
     records = withoutEntries(records, page.deletedEntries);
+    records = { ...records, pets: filterTable(records.pets, ({ id }) => !page.deletedPetIds.includes(id)) };
   }
-  return withoutOldDoses(withoutOrphans(records), now);
+  if (records === before) return before;
+  // Only now, because a dose may come a page before its task.
+  const hasLostSome =
+    pages.some((page) => page.deletedPetIds.length > 0) ||
+    [before.households, ...pages.map((page) => page.households)]
+      .flatMap(Object.values)
+      .some(({ id }) => !(id in records.households));
+  return withoutOldDoses(hasLostSome ? withoutOrphans(records) : records, now);
 }
 
 /** An expired household's changes are held back, so its pages cover no write. */
@@ -87,7 +98,7 @@ export function createSync(device: Device, backend: Backend): Sync {
       ]);
       const done = before.queue.filter((write) => keys.has(write.idempotencyKey));
       const queue = before.queue.filter((write) => !keys.has(write.idempotencyKey));
-      const synced = cursor === since ? before.synced : withPages(before.synced, pages, now);
+      const synced = withPages(before.synced, pages, since, now);
       const records = withQueue(synced, user, queue);
       store.setState({ synced, cursor, syncedAt: now, queue, records, now, connection: 'live' });
 
@@ -126,6 +137,8 @@ export function createSync(device: Device, backend: Backend): Sync {
   return {
     pull,
     async feed(waitSeconds, signal) {
+      // The first sync is the large one, so it is fetched once.
+      if (!store.getState().cursor) await pull();
       const since = store.getState().cursor;
       return { since, page: await fetchPage(since, waitSeconds, signal) };
     },

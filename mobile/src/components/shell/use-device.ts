@@ -21,9 +21,8 @@ export const useView = (): View => useDevice(({ records, now, user }) => ({ reco
 
 /** For event handlers, which need this very moment and not the last render's. */
 export function currentView(): View {
-  engine.readClock();
-  const { records, now, user } = engine.store.getState();
-  return { records, now, userId: user?.id ?? '' };
+  const { records, user } = engine.store.getState();
+  return { records, now: Date.now(), userId: user?.id ?? '' };
 }
 
 export const useMay = (householdId: string | undefined, permission: Permission): boolean =>
