@@ -10,8 +10,16 @@ export const id = z.guid('Must be a UUID.').toLowerCase();
 
 export const flag = z.boolean('Must be true or false.');
 
+/** A NUL, or half of an emoji that was cut in two. Neither can be stored or shown. */
+const withoutBrokenCharacters = (value: string): string => value.replace(/[\0\ud800-\udfff]/gu, '');
+
 export const text = (limit: number, whenMissing = 'Must be text.'): z.ZodString =>
-  z.string(whenMissing).trim().min(1, whenMissing).max(limit, `Keep it to ${limit} characters.`);
+  z
+    .string(whenMissing)
+    .overwrite(withoutBrokenCharacters)
+    .trim()
+    .min(1, whenMissing)
+    .max(limit, `Keep it to ${limit} characters.`);
 
 /** A blank field means "none". */
 export const orNone = <Field extends z.ZodType>(
