@@ -1,8 +1,7 @@
 // Alerts and their buttons, with the app killed and no screen mounted.
-import { TOMORROW, at, setUpHome } from './support/home';
+import { TOMORROW, at, setUpHome, timesOf } from './support/home';
 
 const iso = (time) => new Date(at(time)).toISOString();
-const timesOf = (alerts) => alerts.map((alert) => alert.at);
 
 async function lockedUntil(time, options) {
   const home = await setUpHome(options);

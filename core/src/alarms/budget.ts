@@ -1,5 +1,5 @@
 // Phones hold few alarms. This picks the rings that matter most, and packs them into notifications.
-import { DAY } from '../time/calendar';
+import { DAY, MINUTE } from '../time/calendar';
 import type { AppointmentRing } from './appointments';
 import { MOST_NAGS, type RingingDose } from './rings';
 
@@ -37,7 +37,8 @@ export function selectRings(
 
   const slots = new Map<string | number, Slot>();
   const alerted = new Set<RingingDose>();
-  const nagged = new Set<RingingDose>();
+  /** A bit for each of a dose's nags that has a place. */
+  const nagBits = new Map<RingingDose, number>();
   const lastNagAt = new Map<RingingDose, number>();
 
   const placedAppointments: AppointmentRing[] = [];
@@ -54,22 +55,26 @@ export function selectRings(
   }
 
   function place(key: string | number, at: number, isNag: boolean, dose: RingingDose): boolean {
-    if (!slots.has(key) && hasRoom()) slots.set(key, { id: isNag ? `nag:${at}` : `${key}`, at, isNag, doses: [] });
     const slot = slots.get(key);
-    if (slot && !slot.doses.includes(dose)) slot.doses.push(dose);
-    return !!slot;
+    if (slot) slot.doses.push(dose);
+    else if (hasRoom()) slots.set(key, { id: isNag ? `nag:${at}` : `${key}`, at, isNag, doses: [dose] });
+    else return false;
+    return true;
   }
 
   function alert(dose: RingingDose): void {
     const at = dose.alertAt;
-    if (at && place(`alert:${at}${sharesAlerts ? '' : `:${dose.dose.id}`}`, at, false, dose)) alerted.add(dose);
+    if (!at || alerted.has(dose)) return;
+    if (place(`alert:${at}${sharesAlerts ? '' : `:${dose.dose.id}`}`, at, false, dose)) alerted.add(dose);
   }
 
   function nag(dose: RingingDose, index: number): void {
     const at = dose.nagsAt[index];
-    if (!at || !place(at, at, true, dose)) return;
-    if (index === 0) nagged.add(dose);
-    lastNagAt.set(dose, Math.max(at, lastNagAt.get(dose) ?? 0));
+    const bits = nagBits.get(dose) ?? 0;
+    // Keyed by the minute, as a small integer is much quicker to look up than an instant.
+    if (!at || bits & (1 << index) || !place(at / MINUTE, at, true, dose)) return;
+    nagBits.set(dose, bits | (1 << index));
+    if (1 << index > bits) lastNagAt.set(dose, at);
   }
 
   function nagInTurn(group: RingingDose[], count: number): void {
@@ -99,7 +104,7 @@ export function selectRings(
   for (const dose of [...dueSoon, ...later]) nagInTurn([dose], MOST_NAGS);
 
   const uncoveredDose = doses.find(
-    (dose) => dose.alertAt && (!alerted.has(dose) || (dose.nagsAt.length > 0 && !nagged.has(dose))),
+    (dose) => dose.alertAt && (!alerted.has(dose) || (dose.nagsAt.length > 0 && !((nagBits.get(dose) ?? 0) & 1))),
   );
   const gaps = [uncoveredDose?.alertAt, waitingAppointments[0]?.at].filter((at) => at !== undefined);
   const uncoveredAt = gaps.length > 0 ? Math.min(...gaps) : undefined;

@@ -16,7 +16,12 @@ export interface AlarmRequest extends Knowledge {
 /** Soonest first. */
 export function planAlarms(request: AlarmRequest): Alarm[] {
   const { records, now, budget, deviceZone, choices = {} } = request;
-  const selection = selectRings(ringingDoses(records, choices, now), appointmentRings(records, now), now, budget - 1);
+  const selection = selectRings(
+    ringingDoses(records, choices, now, budget),
+    appointmentRings(records, now),
+    now,
+    budget - 1,
+  );
   const notice = selection.uncoveredAt && coverNotice(selection.uncoveredAt, now);
   return [
     ...selection.slots.map((slot) => doseAlarm(request, slot, selection)),

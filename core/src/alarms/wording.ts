@@ -56,10 +56,14 @@ function whatWasKnown({ records, knownAt, deviceZone }: Knowledge, slot: Slot, s
   return `Not recorded when this phone last checked ${when}.`;
 }
 
-function linesForOne({ records, deviceZone }: Knowledge, { dose, task, dueAt }: RingingDose, at: number): unknown[] {
+function linesForOne(
+  { records, now, deviceZone }: Knowledge,
+  { dose, task, dueAt }: RingingDose,
+  at: number,
+): unknown[] {
   const due = `Due at ${timeInBothZones(dueAt, zoneOf(records, dose.householdId), deviceZone)}`;
   const caution = cautionFor(records, indexGivings(records), task, dose, at);
-  const last = lastGiven(indexGivings(records), task, dose);
+  const last = at - now < DAY && lastGiven(indexGivings(records), task, dose);
   // Further ahead, other doses will have come between, and "last given" would mislead.
   const isRecent = last && at - Date.parse(last.givenAt) < DAY;
   return [

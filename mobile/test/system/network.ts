@@ -6,7 +6,6 @@ const isHeldOpen = (url) => /[?&]wait=[1-9]/.test(url);
 
 export function createNetwork() {
   const requests = new Set();
-  const attempts = [];
   const dropRequests = () => requests.forEach((request) => request.destroy(new Error('Network request failed')));
   let isOnline = true;
   let isStalled = false;
@@ -14,7 +13,6 @@ export function createNetwork() {
 
   const send = (url, { method = 'GET', headers, body, signal } = {}) =>
     new Promise((resolve, reject) => {
-      attempts.push(url);
       if (!isOnline) throw new Error('Network request failed');
       const request = http.request(url, { method, headers, signal, agent: false }, (response) =>
         text(response).then(
@@ -52,8 +50,6 @@ export function createNetwork() {
   return {
     send,
     dropRequests,
-    /** The address of every request so far, sent or not. */
-    attempts,
 
     /** Connected, but no answer ever comes. Each request uses up its whole timeout. */
     stall: () => void (isStalled = true),

@@ -23,6 +23,7 @@ export function createNotifications(platform, settings, host) {
   const rung = [];
   const violations = [];
   let changeCount = 0;
+  let onChange;
   let service;
   let launchedBy = null;
   let exemptUntil = 0;
@@ -61,8 +62,14 @@ export function createNotifications(platform, settings, host) {
     service = notification;
   }
 
-  function cancel(ids) {
+  function noteChange() {
     changeCount++;
+    onChange?.();
+    onChange = undefined;
+  }
+
+  function cancel(ids) {
+    noteChange();
     for (const id of ids) {
       pending.delete(id);
       shown.delete(id);
@@ -77,7 +84,7 @@ export function createNotifications(platform, settings, host) {
       return rules.currentSettings();
     },
     createTriggerNotification(notification, trigger) {
-      changeCount++;
+      noteChange();
       pending.delete(notification.id);
       rules.accept(notification, [...pending.keys()]);
       const request = { notification, trigger, setInZone: settings.timeZone };
@@ -118,6 +125,7 @@ export function createNotifications(platform, settings, host) {
     rung,
     /** How often the app has set or cancelled anything. */
     changeCount: () => changeCount,
+    afterNextChange: (listener) => void (onChange = listener),
     showing: () => onScreen().map(({ alert }) => alert),
     armedTimes: () => armed().map(({ firesAt }) => firesAt),
     armedAlerts: () =>
