@@ -9,6 +9,7 @@ import { usePalette } from '@/components/ui/palette';
 import { Screen } from '@/components/ui/screen';
 import { SheetHost } from '@/components/ui/sheet';
 import { showToast } from '@/components/ui/toast-store';
+import { chooseWithSpace } from '@/lib/keyboard';
 import { takeOver } from '@/lib/lifecycle';
 import { keepAppOffline } from '@/lib/offline-start';
 import { engine } from '@/state/current-engine';
@@ -56,6 +57,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactNode {
     () => new QueryClient({ defaultOptions: { queries: { retry: false, networkMode: 'always', gcTime: 0 } } }),
   );
 
+  useEffect(() => chooseWithSpace(), []);
   useEffect(() => {
     keepAppOffline();
     const clock = setInterval(engine.readClock, CLOCK_INTERVAL);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import { corner, pressedLook, size, space } from '@/theme';
+import { pressedLook, size, space } from '@/theme';
 import { Row } from './layout';
 import { usePalette } from './palette';
 import { Text } from './text';
@@ -25,7 +25,7 @@ export function Chip({ label, isChosen, onPress, role = 'radio' }: ChipProps): R
         pressed && pressedLook,
       ]}
     >
-      <Text look="label" colour={isChosen ? 'sky' : 'ink'} numberOfLines={1} style={styles.label}>
+      <Text look="label" colour={isChosen ? 'sky' : 'ink'} numberOfLines={2} style={styles.label}>
         {label}
       </Text>
     </Pressable>
@@ -57,11 +57,12 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: size.target,
     minWidth: size.target,
-    maxWidth: 260,
+    maxWidth: 280,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.lg - 2,
-    borderRadius: corner.pill,
+    paddingVertical: space.xs,
+    borderRadius: size.target / 2,
     borderWidth: 1,
   },
   label: { fontSize: 14 },

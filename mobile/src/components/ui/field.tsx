@@ -5,6 +5,7 @@ import { Column } from './layout';
 import { usePalette } from './palette';
 import { SheetTextInput } from './sheet-text-input';
 import { Caption, ErrorText, Text } from './text';
+import { followingTextSize } from './text-size';
 
 export const InSheet = createContext(false);
 
@@ -37,7 +38,7 @@ export function useInputBox(hasError: boolean): TextStyle & ViewStyle {
     borderColor: hasError ? danger : outline,
     backgroundColor: card,
     color: ink,
-    fontSize: lettering.body.fontSize,
+    ...followingTextSize({ fontSize: lettering.body.fontSize }),
   };
 }
 

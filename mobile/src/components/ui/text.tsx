@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { lettering, type Colour } from '@/theme';
 import { usePalette } from './palette';
+import { followingTextSize } from './text-size';
 
 interface Props extends TextProps {
   look?: keyof typeof lettering;
@@ -11,7 +12,8 @@ interface Props extends TextProps {
 export function Text({ look = 'body', colour = 'ink', style, ...props }: Props): ReactNode {
   const palette = usePalette();
   const role = look === 'title' || look === 'heading' ? 'heading' : undefined;
-  return <NativeText role={role} style={[lettering[look], { color: palette[colour] }, style]} {...props} />;
+  const own = StyleSheet.flatten([lettering[look], { color: palette[colour] }, style]);
+  return <NativeText role={role} style={followingTextSize(own, props.maxFontSizeMultiplier)} {...props} />;
 }
 
 /** Small muted text. It draws nothing when it has nothing to say. */
