@@ -89,7 +89,7 @@ test('a document that is not on the device says so, and opens when the connectio
   await openDocuments(page);
   await expect(documentRow(page, 'Blood panel')).toContainText('Not on this device yet');
   await documentRow(page, 'Blood panel').click();
-  await expect(button(page, 'Try again')).toBeVisible();
+  await expect(text(page, 'It opens when the connection is back.')).toBeVisible();
   await page.context().setOffline(false);
   await expectPage(page, 'Page 1 of 1. Blood panel');
 });

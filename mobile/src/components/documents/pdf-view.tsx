@@ -3,6 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { FileNotHere } from '@/components/media/file-states';
+import { UNTIL_REACHED } from '@/components/media/use-files';
 import { Banner } from '@/components/ui/banner';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Unreachable } from '@/state/backend';
@@ -24,11 +25,9 @@ export function PdfView({ document, zoom }: { document: PetDocument; zoom: numbe
   const [trouble, setTrouble] = useState<PdfTrouble>();
   // On the web this is a download of its own. A query can try it again, where React.lazy would remember the failure.
   const viewer = useQuery({
+    ...UNTIL_REACHED,
     queryKey: ['pdf viewer'],
     queryFn: () => import('./pdf-pages').catch(() => Promise.reject(new Unreachable())),
-    networkMode: 'always',
-    retry: false,
-    staleTime: Infinity,
   });
   const PdfPages = viewer.data?.default;
   const openCopy = <OpenCopyButton document={document} />;

@@ -6,9 +6,14 @@ import { failureMessage } from '@/components/ui/toast-store';
 
 /** Stands in for a file that is being fetched, or couldn't be. */
 export function FileNotHere({ file }: { file: UseQueryResult }): ReactNode {
-  if (!file.isError) return <Skeleton heights={[320]} />;
+  if (!file.failureReason) return <Skeleton heights={[320]} />;
+  if (!file.isError) {
+    return (
+      <EmptyState icon="cloudOff" title="Not on this device yet" message="It opens when the connection is back." />
+    );
+  }
   return (
-    <EmptyState icon="cloudOff" title="Not on this device yet" message={failureMessage(file.error)}>
+    <EmptyState icon="triangleAlert" title="This file couldn't be fetched" message={failureMessage(file.error)}>
       <Button label="Try again" look="soft" icon="refreshCw" onPress={() => file.refetch()} />
     </EmptyState>
   );

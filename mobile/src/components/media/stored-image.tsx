@@ -19,7 +19,7 @@ interface Props {
 /** A square cut of a stored picture. */
 export function StoredImage({ mediaKey, size, isRound, label, fallback }: Props): ReactNode {
   const { mutedWash } = usePalette();
-  const { data: address, isError } = useFileAddress(mediaKey);
+  const { data: address, failureReason } = useFileAddress(mediaKey);
   const [unreadable, setUnreadable] = useState<string>();
   const canShow = address && address !== unreadable;
   if (!canShow && fallback) return fallback;
@@ -29,7 +29,7 @@ export function StoredImage({ mediaKey, size, isRound, label, fallback }: Props)
       {canShow ? (
         <Picture address={address} label={label} fit="cover" onError={() => setUnreadable(address)} />
       ) : (
-        <Icon name={isError ? 'cloudOff' : 'image'} colour="muted" />
+        <Icon name={failureReason ? 'cloudOff' : 'image'} colour="muted" />
       )}
     </View>
   );

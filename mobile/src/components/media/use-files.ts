@@ -4,35 +4,26 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useDevice } from '@/components/shell/use-device';
+import { Unreachable } from '@/state/backend';
 import { engine } from '@/state/current-engine';
 
 export const useIsOnDevice = (key: string): boolean => useStore(engine.files.store, () => engine.files.has(key));
 
-const useIsOffline = (): boolean => useDevice(({ connection }) => connection === 'offline');
+/** For a query whose answer may well be on the device, and otherwise comes once the connection is back. */
+export const UNTIL_REACHED = {
+  networkMode: 'always',
+  retry: (_count: number, error: Error) => error instanceof Unreachable,
+  retryDelay: 3000,
+  staleTime: Infinity,
+} as const;
 
-/** Fetches the file if need be, and tries again when the connection is back. */
-export function useFileAddress(key: string): UseQueryResult<string> {
-  const query = useQuery({
-    queryKey: ['file', key],
-    queryFn: () => engine.files.address(key),
-    // The file may well be on the device, which is also its only cache.
-    networkMode: 'always',
-    retry: false,
-    staleTime: Infinity,
-    gcTime: 0,
-  });
-  const { refetch } = query;
-  const [isOffline, isOnDevice] = [useIsOffline(), useIsOnDevice(key)];
-  const isMissing = query.data === undefined;
-  useEffect(() => {
-    if (isMissing && (isOnDevice || !isOffline)) void refetch({ cancelRefetch: false });
-  }, [isMissing, isOffline, isOnDevice, refetch]);
-  return query;
-}
+/** The device's files are the only cache, so that an address never outlives its file. */
+export const useFileAddress = (key: string): UseQueryResult<string> =>
+  useQuery({ ...UNTIL_REACHED, queryKey: ['file', key], queryFn: () => engine.files.address(key), gcTime: 0 });
 
 /** While the pet is open, keeps a copy of all its files for reading offline. */
 export function useCachePetFiles({ id, photoKey }: Pet): void {
-  const isOffline = useIsOffline();
+  const isOffline = useDevice(({ connection }) => connection === 'offline');
   const [documents, symptoms] = useDevice(({ synced }) => [synced.documents, synced.symptoms]);
   useEffect(() => {
     const leaving = new AbortController();
