@@ -21,5 +21,6 @@ export function describeWeightChange(before: number, after: number, unit: Weight
   if (before === after) return 'No change';
   const [sign, size] = [after > before ? '+' : '−', Math.abs(after - before)];
   const percent = ((size / before) * 100).toFixed(1);
-  return `${sign}${describeWeight(size, unit)} (${percent === '0.0' ? 'under 0.1' : sign + percent}%)`;
+  const amount = describeWeight(size, unit === 'kg' && size < 100 ? 'g' : unit);
+  return `${sign}${amount} (${percent === '0.0' ? 'under 0.1' : sign + percent}%)`;
 }

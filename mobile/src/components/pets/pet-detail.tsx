@@ -1,6 +1,7 @@
-import type { Pet } from '@pet-care/core';
+import { describePet, type Pet } from '@pet-care/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { AppointmentList } from '@/components/appointments/appointment-list';
 import { DocumentList } from '@/components/documents/document-list';
 import { useCachePetFiles } from '@/components/media/use-files';
 import { MedicineList } from '@/components/medicines/medicine-list';
@@ -16,7 +17,7 @@ import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { useWeightPart } from '@/components/weights/weight-part';
-import { PetBadge, describePet } from './pet-badge';
+import { PetBadge } from './pet-badge';
 import type { PetPart } from './pet-part';
 import { PetProfile } from './pet-profile';
 
@@ -45,7 +46,7 @@ export function PetDetail({ pet, part }: { pet: Pet; part?: string }): ReactNode
     weight: useWeightPart(pet),
     health: useHealthPart(pet),
     documents: { top: <DocumentList pet={pet} /> },
-    appointments: { top: null },
+    appointments: { top: <AppointmentList pet={pet} /> },
     profile: { top: <PetProfile pet={pet} /> },
   };
   const { top, rows = [], renderRow } = parts[open];

@@ -1,5 +1,5 @@
 // What the ＋ opens: record something that just happened, or add something new. It shows one pet at a time.
-import { buildDay, may, signsFor, type Permission, type Pet } from '@pet-care/core';
+import { buildDay, kindOf, may, signsFor, type Permission, type Pet } from '@pet-care/core';
 import { router, type Href } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { openDoseSheet } from '@/components/doses/dose-sheet';
@@ -13,7 +13,7 @@ import { closeSheet, openSheet } from '@/components/ui/sheet';
 import { SidewaysChoice } from '@/components/ui/sideways-choice';
 import { useView } from './use-device';
 
-const SIGNS_OFFERED = 4;
+const SIGNS_OFFERED = 3;
 
 const go = (href: Href) => (): void => {
   closeSheet();
@@ -28,7 +28,9 @@ function ForPet({ pet }: { pet: Pet }): ReactNode {
     { title: 'Add an appointment', icon: 'calendarPlus', subject: 'appointment', needs: 'record' },
     { title: `Add a task for ${pet.name}`, icon: 'clock', subject: 'task', needs: 'manage' },
   ];
-  const allowed = additions.filter(({ needs }) => may(records, pet.householdId, userId, needs));
+  const allowed = additions
+    .filter(({ needs }) => may(records, pet.householdId, userId, needs))
+    .filter(({ subject }) => subject !== 'weight' || !kindOf(pet).seldomWeighed);
   const symptomForm = `/symptom/new?petId=${pet.id}`;
   return (
     <>

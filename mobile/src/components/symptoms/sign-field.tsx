@@ -1,5 +1,5 @@
 // Choosing what was noticed: the kind's own signs first, and any other on request. It folds away once one is chosen.
-import { signsFor, type Pet, type Sign } from '@pet-care/core';
+import { matchesTyped, signsFor, type Pet, type Sign } from '@pet-care/core';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Button } from '@/components/ui/button';
@@ -16,7 +16,7 @@ export function SignField({ pet }: { pet: Pet }): ReactNode {
   const [search, setSearch] = useState('');
   const { own, events, more } = signsFor(pet);
   const isChosen = ({ type }: Sign): boolean => type === field.value;
-  const isSought = ({ label }: Sign): boolean => label.toLowerCase().includes(search.trim().toLowerCase());
+  const isSought = ({ label }: Sign): boolean => matchesTyped(label, search);
   const listed = {
     chosen: [own, events, more].map((signs) => signs.filter(isChosen)),
     usual: [own, events, more.filter(isChosen)],

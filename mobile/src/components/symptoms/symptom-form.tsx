@@ -62,16 +62,19 @@ export function SymptomForm({ pet, symptom, type = '' }: { pet: Pet; symptom?: S
         {sign && !sign.isEvent && <FormChoice name="severity" label="Severity" options={SEVERITIES} />}
         {sign?.takesDuration && (
           <Row>
-            <FormText name="minutes" label="Lasted, minutes" inputMode="numeric" grow />
-            <FormText name="seconds" label="and seconds" inputMode="numeric" grow />
+            <FormText name="minutes" label="Minutes it lasted" inputMode="numeric" grow />
+            <FormText name="seconds" label="Seconds" inputMode="numeric" grow />
           </Row>
         )}
       </Card>
       <Card>
-        <Row>
-          <FormPicker name="date" mode="date" label="Date" grow />
-          <FormPicker name="time" mode="time" label="Time" grow />
-        </Row>
+        <FormPicker name="date" mode="date" label="Date" />
+        <FormPicker
+          name="time"
+          mode="time"
+          label="Time"
+          hint={zone === engine.timeZone() ? undefined : `Times are in ${zone}.`}
+        />
         <FormText name="note" label="Note (optional)" multiline />
         <PhotoField
           householdId={pet.householdId}

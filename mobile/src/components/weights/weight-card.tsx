@@ -11,7 +11,7 @@ import {
   type Weight,
   type WeightUnit,
 } from '@pet-care/core';
-import { Suspense, lazy, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHouseholdDay } from '@/components/pets/use-household-day';
 import { Card } from '@/components/ui/card';
@@ -20,8 +20,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Segments } from '@/components/ui/segments';
 import { Caption, Text } from '@/components/ui/text';
 import { UNIT_OPTIONS } from './use-weights';
-
-const WeightLine = lazy(() => import('./weight-line'));
+import { WeightDrawing } from './weight-drawing';
 
 const RANGE_OPTIONS = CHART_RANGES.map((range) => [range, range] as const);
 const PLOT_HEIGHT = 150;
@@ -56,19 +55,15 @@ export function WeightCard({ weights, unit, range, onUnit, onRange }: Props): Re
         <Segments label="Unit" groups={[UNIT_OPTIONS]} value={unit} onChange={onUnit} />
       </Row>
       {previous && (
-        <Row>
+        <Row wrap style={styles.change}>
           <Icon name={TRENDS[Math.sign(latest.grams - previous.grams) + 1]!} size={18} colour="sky" />
-          <Text style={styles.change}>
-            <Text look="strong">{describeWeightChange(previous.grams, latest.grams, unit)}</Text> since{' '}
-            {dayOf(previous)}
-          </Text>
+          <Text look="strong">{describeWeightChange(previous.grams, latest.grams, unit)}</Text>
+          <Caption>since {dayOf(previous)}</Caption>
         </Row>
       )}
       <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {chart ? (
-          <View accessible role="img" aria-label={`Weight chart. ${chart.description}`}>
-            <Suspense>{width > 0 && <WeightLine chart={chart} width={width} height={PLOT_HEIGHT} />}</Suspense>
-          </View>
+          width > 0 && <WeightDrawing chart={chart} width={width} height={PLOT_HEIGHT} />
         ) : (
           <Text colour="muted" style={styles.nothing}>
             No weights in this range.
@@ -82,7 +77,7 @@ export function WeightCard({ weights, unit, range, onUnit, onRange }: Props): Re
 
 const styles = StyleSheet.create({
   top: { justifyContent: 'space-between' },
-  change: { flex: 1 },
+  change: { rowGap: 0 },
   // With its labels, so that nothing moves when it has loaded.
   chart: { minHeight: PLOT_HEIGHT + 42, justifyContent: 'center' },
   nothing: { textAlign: 'center' },

@@ -1,4 +1,3 @@
-// The chart itself. Its library is large, so this file loads only when a chart is shown.
 import type { WeightChart } from '@pet-care/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -14,15 +13,7 @@ const INSET = space.sm;
 /** The library is given heights from 0 to this, and the labels separately. */
 const SCALE = 100;
 
-export default function WeightLine({
-  chart,
-  width,
-  height,
-}: {
-  chart: WeightChart;
-  width: number;
-  height: number;
-}): ReactNode {
+export function WeightLine({ chart, width, height }: { chart: WeightChart; width: number; height: number }): ReactNode {
   const { sky, glow, line, muted } = usePalette();
   const { points, weightLabels, dateLabels, isDense } = chart;
   const plotWidth = width - LABEL_WIDTH;
@@ -33,20 +24,22 @@ export default function WeightLine({
     spacing: ((points[index + 1]?.x ?? x) - x) * timeWidth,
   }));
   return (
-    <View aria-hidden style={{ pointerEvents: 'none' }}>
+    <View accessible role="img" aria-label={`Weight chart. ${chart.description}`} style={{ pointerEvents: 'none' }}>
       <LineChart
         data={data}
         width={plotWidth}
         height={height}
         initialSpacing={INSET + points[0]!.x * timeWidth}
         endSpacing={INSET}
-        spacing={1}
+        // The library closes the shaded area as if the points were evenly spaced, so it is told the average.
+        spacing={((points.at(-1)!.x - points[0]!.x) * timeWidth) / (points.length - 1) || 1}
         disableScroll
         maxValue={SCALE}
         noOfSections={weightLabels.length - 1}
         yAxisLabelTexts={weightLabels}
         yAxisLabelWidth={LABEL_WIDTH}
         yAxisTextStyle={{ color: muted, fontSize: lettering.small.fontSize }}
+        yAxisLabelContainerStyle={{ alignItems: 'flex-end', paddingRight: space.xs }}
         yAxisThickness={0}
         xAxisColor={line}
         xAxisLabelsHeight={space.xs}

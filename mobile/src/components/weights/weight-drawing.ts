@@ -1,0 +1,1 @@
+export { WeightLine as WeightDrawing } from './weight-line';
