@@ -77,8 +77,8 @@ export const date = z
 
 export const instant = z.iso
   .datetime({ offset: true, error: 'Must be an ISO 8601 instant, such as 2027-01-06T08:00:00Z.' })
-  .refine((value) => value >= '1970' && value < '2200', 'Must be in a year from 1970 to 2199.')
-  .transform((value) => toIso(Date.parse(value)));
+  .transform((value) => toIso(Date.parse(value)))
+  .refine((value) => value >= '1970' && value < '2200', 'Must be in a year from 1970 to 2199.');
 
 const ZONE_MESSAGE = 'Enter an IANA time zone, such as Europe/London.';
 
