@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Backend } from './backend';
 import { emptyUserData, type Device } from './device';
 import { withQueue } from './overlay';
-import { forgetCopy, loadUser, loadUserData, saveUser } from './saved-data';
+import { forgetCopy, forgetUserData, loadUser, loadUserData, saveUser } from './saved-data';
 
 const sessionSchema = z.object({ token: z.string(), user: userSchema });
 const SIGN_OUT_TIMEOUT = 3000;
@@ -36,6 +36,15 @@ export function createAccount(device: Device, backend: Backend, onLost: () => vo
     });
   }
 
+  const clearDevice = (): Promise<void> =>
+    device.inTurn(async () => {
+      const { user } = store.getState();
+      await backend.dropToken();
+      if (user) await forgetUserData(ports.storage, user.id);
+      await saveUser(ports.storage, null);
+      await become(null);
+    });
+
   return {
     load: () =>
       device.inTurn(async () => {
@@ -64,7 +73,7 @@ export function createAccount(device: Device, backend: Backend, onLost: () => vo
 
     async delete() {
       await backend.call({ method: 'DELETE', path: '/account' }, z.unknown());
-      await this.signOut();
+      await clearDevice();
     },
 
     async signOut() {
@@ -72,13 +81,7 @@ export function createAccount(device: Device, backend: Backend, onLost: () => vo
       await backend
         .call({ method: 'DELETE', path: '/auth/session', timeout: SIGN_OUT_TIMEOUT }, z.unknown())
         .catch(() => undefined);
-      await device.inTurn(async () => {
-        const { user } = store.getState();
-        await backend.dropToken();
-        if (user) await forgetCopy(ports.storage, user.id);
-        await saveUser(ports.storage, null);
-        await become(null);
-      });
+      await clearDevice();
     },
   };
 }

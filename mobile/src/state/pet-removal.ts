@@ -3,6 +3,7 @@
 import type { Command } from '@pet-care/core';
 import { z } from 'zod';
 import { activeUser, type Device } from './device';
+import { keyFor } from './saved-data';
 import { oneAtATime } from './turns';
 
 export const UNDO_TIME = 10_000;
@@ -24,7 +25,7 @@ export function createPetRemoval(
 ): PetRemoval {
   const { ports, store } = device;
   const inTurn = oneAtATime();
-  const key = (): string => `v1/${activeUser(device)?.id}/pet-removals`;
+  const key = (): string => keyFor(activeUser(device)?.id ?? '', 'pet-removals');
 
   async function load(): Promise<Deadlines> {
     const [entry] = await ports.storage.read([key()]);

@@ -9,10 +9,10 @@ const NOT_CONNECTED = "Store billing isn't connected to this server. Ask whoever
 export function subscriptionRoutes(app: FastifyInstance, services: Services): void {
   const { signIn, freePurchases } = services.settings as Services['settings'] & { freePurchases?: boolean };
 
-  app.get('/subscription', (request) => entitlementOf(services, request.user.id, services.now()));
+  app.get('/account/subscription', (request) => entitlementOf(services, request.user.id, services.now()));
 
   // No store vouches for this purchase, so a real deployment must never honour it.
-  app.post('/subscription/purchase', (request) => {
+  app.post('/account/subscription/purchase', (request) => {
     if (signIn !== 'demo' && !freePurchases) throw new Refusal(409, 'billing_not_connected', NOT_CONNECTED);
     return subscribe(services, request.user.id, SUBSCRIPTION_DAYS);
   });

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { returningSignIn, startSignIn, type Proof } from '@/lib/sign-in';
 import { engine } from '@/state/current-engine';
 import { space } from '@/theme';
+import { signOut } from './sign-out';
 
 const PROMISES: [IconName, string][] = [
   ['bellRing', 'Reminders repeat until someone confirms.'],
@@ -19,7 +20,8 @@ const PROMISES: [IconName, string][] = [
   ['check', 'A second try is told: already given.'],
 ];
 
-export function SignIn(): ReactNode {
+/** Children go above the buttons. */
+export function SignIn({ children }: { children?: ReactNode }): ReactNode {
   const config = useSignInConfig();
   const hasExpired = useDevice((state) => state.needsSignIn);
   const {
@@ -62,6 +64,7 @@ export function SignIn(): ReactNode {
           ))}
         </Column>
         <Column gap="sm">
+          {children}
           {hasExpired && (
             <Banner
               tone="attention"
@@ -90,6 +93,7 @@ export function SignIn(): ReactNode {
                 onPress={() => signIn(() => startSignIn(issuer, hint))}
               />
             ))}
+          {hasExpired && <Button label="Sign out and clear this device" look="link" onPress={signOut} />}
         </Column>
       </Column>
     </Screen>

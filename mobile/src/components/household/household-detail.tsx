@@ -1,5 +1,6 @@
-import { capitalise, currentMembers, type Household, type Membership } from '@pet-care/core';
+import { capitalise, currentMembers, plural, type Household, type Membership } from '@pet-care/core';
 import type { ReactNode } from 'react';
+import { countUnsent } from '@/components/account/sign-out';
 import { useMay, useView } from '@/components/shell/use-device';
 import { Button, IconButton } from '@/components/ui/button';
 import { ListCard, ListRow, Section } from '@/components/ui/card';
@@ -18,7 +19,9 @@ async function revoke({ householdId, userId, displayName }: Membership): Promise
 }
 
 async function leave({ id, name }: Household, userId: string): Promise<void> {
-  const message = 'Its pets and reminders go from this device. You need a new invite to come back.';
+  const unsent = await countUnsent(id);
+  const loss = unsent > 0 ? `${plural(unsent, 'change')} of yours could not be sent, and will be lost. ` : '';
+  const message = `${loss}Its pets and reminders go from this device. You need an invite to come back.`;
   if (!(await ask({ title: `Leave ${name}?`, message, confirm: 'Leave', isDestructive: true }))) return;
   await engine.online.removeMember(id, userId);
   goBack();
@@ -39,7 +42,7 @@ export function HouseholdDetail({ household }: { household: Household }): ReactN
             key={member.id}
             title={member.displayName + (member.userId === userId ? ' (you)' : '')}
             detail={capitalise(member.role)}
-            leading={<Badge name="users" />}
+            leading={<Badge name="user" />}
             trailing={
               isOwner &&
               member.userId !== userId && (

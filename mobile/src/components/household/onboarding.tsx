@@ -1,7 +1,6 @@
 import { DISCLAIMER, joinInput, newHouseholdInput } from '@pet-care/core';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { signOut } from '@/components/account/sign-out';
 import { useDevice } from '@/components/shell/use-device';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -15,6 +14,8 @@ import { SmallForm } from '@/components/ui/small-form';
 import { Text } from '@/components/ui/text';
 import { engine } from '@/state/current-engine';
 import { space } from '@/theme';
+import { join } from './join';
+import { ScanButton } from './scan-button';
 
 const WAYS = [
   ['create', 'Start a household'],
@@ -27,13 +28,9 @@ async function create({ name }: { name: string }): Promise<void> {
   router.replace(`/pet/new?householdId=${id}`);
 }
 
-async function join({ inviteCode }: { inviteCode: string }): Promise<void> {
-  await engine.online.join(inviteCode);
-  router.dismissTo('/');
-}
-
 export function Onboarding(): ReactNode {
-  const [way, setWay] = useState<(typeof WAYS)[number][0]>('create');
+  const asked = useLocalSearchParams<{ way?: string }>().way;
+  const [way, setWay] = useState<(typeof WAYS)[number][0]>(asked === 'join' ? 'join' : 'create');
   const { name, isNew } = useDevice(({ user, records }) => ({
     name: user?.displayName,
     isNew: Object.keys(records.households).length === 0,
@@ -70,9 +67,10 @@ export function Onboarding(): ReactNode {
             />
           </SmallForm>
         )}
+        {way === 'join' && <ScanButton />}
       </Card>
       <Banner tone="sky" icon="info" message={DISCLAIMER} />
-      {isNew && <Button label="Sign out" look="link" onPress={signOut} />}
+      {isNew && <Button label="Account" look="link" onPress={() => router.push('/account')} />}
     </Screen>
   );
 }

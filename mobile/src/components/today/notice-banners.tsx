@@ -3,6 +3,7 @@ import { noticesFor, type Notice, type Verdict } from '@pet-care/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useDevice, useView } from '@/components/shell/use-device';
+import { openSubscription } from '@/components/subscription/use-covered';
 import { Banner } from '@/components/ui/banner';
 import { Button, IconButton } from '@/components/ui/button';
 import { engine } from '@/state/current-engine';
@@ -19,6 +20,14 @@ function RecordedTwice({ notice, userId }: { notice: Notice & { kind: 'recorded_
       )}
     </Banner>
   );
+}
+
+function Cover({ notice, userId }: { notice: Notice & { householdId: string }; userId: string }): ReactNode {
+  const { kind, title, body, householdId } = notice;
+  const isOwner = useDevice(({ records }) => records.households[householdId]?.ownerId === userId);
+  const renew = <Button label="Subscribe" look="plain" compact onPress={() => openSubscription(householdId)} />;
+  const look = kind === 'cover_ended' ? ({ tone: 'attention', icon: 'cloudOff' } as const) : ({ tone: 'sky', icon: 'clock' } as const);
+  return <Banner {...look} title={title} message={body} trailing={isOwner && renew} />;
 }
 
 function LowStock({ notices }: { notices: Notice[] }): ReactNode {
@@ -49,6 +58,7 @@ export function NoticeBanners(): ReactNode {
         const { id, kind, title, body } = notice;
         if (kind === 'low_stock') return null;
         if (kind === 'recorded_twice') return <RecordedTwice key={id} notice={notice} userId={userId} />;
+        if ('householdId' in notice) return <Cover key={id} notice={notice} userId={userId} />;
         const dismiss = <IconButton icon="x" label={`Dismiss: ${title}`} onPress={() => engine.dismissNotice(id)} />;
         return (
           <Banner
