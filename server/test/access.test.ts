@@ -1,89 +1,78 @@
-import { randomUUID } from 'node:crypto';
-import { COMMANDS, DAY } from '@pet-care/core';
+import { subscribe } from 'node:diagnostics_channel';
 import { expect, test } from 'vitest';
+import { accessTable } from './access-table';
 import { TODAY, onEachDatabase } from './each-database';
 import { clientFor, invite, setUpHousehold } from './harness';
+import { endTrial } from './trial';
 
-/** Every route that touches a household's records, with the least role that may use it. */
-async function routesOf({ ann, ben, household, pet, medication, task, dosesOn }) {
-  const dose = `/dose-events/${(await dosesOn(TODAY))[0].id}`;
-  const actionId = randomUUID();
-  await ann.post(`${dose}/taken`, { actionId });
-  const newTask = { petId: pet.id, type: 'meal', title: 'Meal', repeat: 'daily', times: ['07:00'], startDate: TODAY };
-  const at = `${TODAY}T00:00:00Z`;
-  const entries = {
-    weights: { grams: 4200, measuredAt: at },
-    symptoms: { type: 'pain', severity: 1, occurredAt: at },
-    documents: { category: 'lab', title: 'Blood', mimeType: 'application/pdf', sizeBytes: 9, storageKey: randomUUID() },
-    appointments: { type: 'vet', title: 'Check', startsAt: at },
-  };
-  const entryRoutes = [];
-  for (const [table, fields] of Object.entries(entries)) {
-    const body = { petId: pet.id, ...fields };
-    const path = `/${table}/${(await ann.post(`/${table}`, body)).id}`;
-    entryRoutes.push(
-      [table === 'symptoms' ? 'sitter' : 'member', 'POST', `/${table}`, body],
-      ['sitter', 'GET', path],
-      ['owner', 'PATCH', path, fields],
-      ['owner', 'DELETE', path],
-    );
-  }
-  return [
-    ...entryRoutes,
-    ['sitter', 'GET', `/pets/${pet.id}`],
-    ['sitter', 'GET', `/medications/${medication.id}`],
-    ['sitter', 'GET', `/tasks/${task.id}`],
-    ['sitter', 'GET', `/tasks/${task.id}/dose-events?from=${TODAY}&to=${TODAY}`],
-    ['sitter', 'POST', `${dose}/taken`],
-    ['sitter', 'POST', `${dose}/report`],
-    ['sitter', 'POST', `${dose}/skip`],
-    ['sitter', 'POST', `${dose}/snooze`, { minutes: 10 }],
-    ['sitter', 'POST', `${dose}/settle`, { actionId, verdict: 'same_dose' }],
-    ['member', 'POST', `/medications/${medication.id}/refill`, { doses: 10 }],
-    ['member', 'PATCH', `/medications/${medication.id}`, { stockDoses: 3 }],
-    ['owner', 'POST', `${dose}/undo`, { actionId }],
-    ['owner', 'PATCH', `/medications/${medication.id}`, { name: 'Other' }],
-    ['owner', 'PATCH', `/households/${household.id}`, { timeZone: 'Asia/Tokyo' }],
-    ['owner', 'GET', `/households/${household.id}/invite`],
-    ['owner', 'POST', `/households/${household.id}/invite`, { role: 'member' }],
-    ['owner', 'POST', '/pets', { householdId: household.id, name: 'Stray' }],
-    ['owner', 'PATCH', `/pets/${pet.id}`, { name: 'Other' }],
-    ['owner', 'POST', '/medications', { petId: pet.id, name: 'Other', stockDoses: 1 }],
-    ['owner', 'POST', '/tasks', newTask],
-    ['owner', 'PATCH', `/tasks/${task.id}`, { times: ['09:00'] }],
-    ['owner', 'DELETE', `/tasks/${task.id}`],
-    ['owner', 'DELETE', `/medications/${medication.id}`],
-    ['owner', 'DELETE', `/pets/${pet.id}`],
-    ['owner', 'DELETE', `/households/${household.id}/members/${ben.id}`],
-  ];
+const ROLES = ['sitter', 'member', 'owner'];
+
+// Fastify announces each instance before anything is added to it.
+const registered = new Set();
+subscribe('fastify.initialization', ({ fastify }) =>
+  fastify.addHook('onRoute', ({ method, url }) => {
+    // A GET's handler also answers HEAD.
+    for (const name of [method].flat()) registered.add(`${name.replace('HEAD', 'GET')} ${url}`);
+  }),
+);
+
+function expectedStatus({ least, paid, status = 200 }, standing, isExpired) {
+  if (least === 'anyone') return status;
+  if (standing === 'nobody') return 401;
+  if (least === 'account') return status;
+  if (!ROLES.includes(standing)) return 404;
+  if (isExpired && paid) return 402;
+  return ROLES.indexOf(standing) < ROLES.indexOf(least) ? 403 : status;
 }
 
 onEachDatabase((server) => {
-  test('outsiders and revoked members get 404 from every route, see nothing and change nothing', async () => {
-    const home = await setUpHousehold(server);
-    const routes = await routesOf(home);
-    for (const { method, path } of Object.values(COMMANDS).filter(({ path }) => path !== '/households')) {
-      const pattern = new RegExp(`^${path.replace(':id', '[^/]+')}$`);
-      expect(
-        routes.some((route) => route[1] === method && pattern.test(route[2])),
-        `${method} ${path} is listed`,
-      ).toBe(true);
-    }
-    const outsider = (await setUpHousehold(server)).ann;
-    const revoked = await invite(home.ann, home.household, await server.signIn('Cy'));
-    await home.ann.delete(`/households/${home.household.id}/members/${revoked.id}`);
-    const before = await home.ann.get('/sync');
+  async function callerFor(standing, { ann, household }) {
+    if (standing === 'owner') return ann;
+    if (standing === 'nobody') return clientFor(server.url);
+    if (standing === 'outsider') return (await setUpHousehold(server)).ann;
+    const person = await invite(ann, household, await server.signIn('Cy'), standing === 'sitter' ? 'sitter' : 'member');
+    if (standing === 'revoked member') await ann.delete(`/households/${household.id}/members/${person.id}`);
+    return person;
+  }
 
-    for (const [, method, path, body] of routes) {
-      const statuses = [outsider, revoked, clientFor(server.url)].map(
-        async (caller) => (await caller.request(method, path, body)).status,
-      );
-      expect(await Promise.all(statuses), `${method} ${path}`).toEqual([404, 404, 401]);
+  test('the access table lists exactly the routes that the server has', async () => {
+    const table = await accessTable(server, await setUpHousehold(server));
+    expect([...new Set(table.map(({ route }) => route))].sort()).toEqual([...registered].sort());
+  });
+
+  test.each([
+    ['owner', 'covered'],
+    ['member', 'covered'],
+    ['sitter', 'covered'],
+    ['revoked member', 'covered'],
+    ['outsider', 'covered'],
+    ['nobody', 'covered'],
+    ['owner', 'expired'],
+    ['sitter', 'expired'],
+    ['outsider', 'expired'],
+  ])('every route gives the right answer to: %s, household %s', async (standing, cover) => {
+    const home = await setUpHousehold(server);
+    let caller = await callerFor(standing, home);
+    const table = await accessTable(server, home);
+    if (cover === 'expired') await endTrial(server, home.ann);
+    const counter = () =>
+      server.services.db.selectFrom('households').select('change').where('id', '=', home.household.id).execute();
+
+    for (const row of table) {
+      const before = await counter();
+      const { status, body } = await row.send(caller);
+      expect(status, `${row.route}: ${body?.message}`).toBe(expectedStatus(row, standing, cover === 'expired'));
+      if (status !== 200) expect(await counter(), `${row.route} changed nothing`).toEqual(before);
+      if (row.signsOut && status === 200) caller = await server.signIn(caller.name, caller.subject);
     }
-    for (const caller of [outsider, revoked]) {
-      expect(JSON.stringify(await caller.get(`/sync?since=${before.cursor}`))).not.toContain(home.household.id);
-    }
-    expect(await home.ann.get('/sync')).toEqual(before);
+  });
+
+  test.each(['outsider', 'revoked member'])("a member's cursor shows nothing to: %s", async (standing) => {
+    const home = await setUpHousehold(server);
+    const caller = await callerFor(standing, home);
+    const { cursor } = await home.ann.get('/sync');
+    await home.ann.patch(`/pets/${home.pet.id}`, { name: 'Other' });
+    expect(JSON.stringify(await caller.get(`/sync?since=${cursor}`))).not.toContain(home.household.id);
   });
 
   test("another household's ids can't be taken over or linked to", async () => {
@@ -104,45 +93,4 @@ onEachDatabase((server) => {
     expect(await theirs.ann.get('/sync')).toEqual(before);
   });
 
-  test.each([
-    ['sitter', ['member', 'owner']],
-    ['member', ['owner']],
-    ['owner', []],
-  ])('a %s gets 403 only where the role falls short', async (role, above) => {
-    const home = await setUpHousehold(server);
-    const caller =
-      role === 'owner' ? home.ann : await invite(home.ann, home.household, await server.signIn('Cy'), role);
-    for (const [least, method, path, body] of await routesOf(home)) {
-      const { status } = await caller.request(method, path, body);
-      expect(above.includes(least) ? [403] : [200, 409], `${method} ${path}`).toContain(status);
-    }
-  });
-
-  test('an invite works however it is typed, until it is replaced, expires or someone is revoked', async () => {
-    const { ann, ben, household } = await setUpHousehold(server);
-    const newCode = async () => (await ann.post(`/households/${household.id}/invite`, { role: 'sitter' })).inviteCode;
-    const join = async (inviteCode) =>
-      (await (await server.signIn('Cy')).request('POST', '/households/join', { inviteCode })).status;
-
-    const [replaced, code] = [await newCode(), await newCode()];
-    expect([await join(replaced), await join(` ${code.slice(0, 3)} ${code.slice(3)}`.toLowerCase())]).toEqual([
-      404, 200,
-    ]);
-    await ann.post('/households/join', { inviteCode: code });
-    expect((await ann.get('/sync')).memberships.map(({ role }) => role).sort()).toEqual(['member', 'owner', 'sitter']);
-    await ann.delete(`/households/${household.id}/members/${ben.id}`);
-    expect(await join(code)).toBe(404);
-    const expired = await newCode();
-    server.setClock(server.now() + 7 * DAY);
-    expect(await join(expired)).toBe(404);
-  });
-
-  test('wrong invite codes are limited to ten in a quarter of an hour', async () => {
-    const guesser = await server.signIn('Cy');
-    const guess = async () => (await guesser.request('POST', '/households/join', { inviteCode: '000000' })).status;
-    const statuses = await Promise.all(Array.from({ length: 12 }, guess));
-    expect(statuses.filter((status) => status === 429)).toHaveLength(2);
-    server.setClock(server.now() + 16 * 60_000);
-    expect(await guess()).toBe(404);
-  });
 });

@@ -7,7 +7,7 @@ import { SUBSCRIPTION_DAYS, subscribe } from './subscribe';
 const NOT_CONNECTED = "Store billing isn't connected to this server. Ask whoever runs it for a subscription.";
 
 export function subscriptionRoutes(app: FastifyInstance, services: Services): void {
-  const { signIn, freePurchases } = services.settings as Services['settings'] & { freePurchases?: boolean };
+  const { signIn, freePurchases } = services.settings;
 
   app.get('/account/subscription', (request) => entitlementOf(services, request.user.id, services.now()));
 
