@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { TODAY, onEachDatabase } from './each-database';
 import { invite, setUpHousehold } from './harness';
 import { addDocument, filesOnDisk, upload } from './sample-files';
+import { untilWoken } from './woken';
 
 onEachDatabase((server) => {
   /** Every row of every table, with its encrypted text opened. */
@@ -25,9 +26,9 @@ onEachDatabase((server) => {
     await ben.post(`/dose-events/${(await dosesOn(TODAY))[0].id}/taken`, {}, { 'idempotency-key': 'once' });
     expect(filesOnDisk(server)).toHaveLength(otherFiles.length + 2);
 
-    const woken = ben.get(`/sync?wait=25&since=${(await ben.get('/sync')).cursor}`);
-    await ann.delete('/account');
-    expect(await woken).toMatchObject({ households: [], memberships: [] });
+    const { cursor } = await ben.get('/sync');
+    await untilWoken(server, [ben], () => ann.delete('/account'));
+    expect(await ben.get(`/sync?since=${cursor}`)).toMatchObject({ households: [], memberships: [] });
     const stored = await everythingStored();
     for (const { id } of [household, pet, medication, task]) expect(stored).not.toContain(id);
     expect(filesOnDisk(server)).toEqual(otherFiles);
@@ -44,10 +45,13 @@ onEachDatabase((server) => {
     const traces = new RegExp(`Zedekiah|zeds-key|${zed.subject}`, 'i');
     expect(await everythingStored()).toMatch(traces);
 
-    const woken = [];
-    for (const { ann } of [home, former]) woken.push(ann.get(`/sync?wait=25&since=${(await ann.get('/sync')).cursor}`));
-    await zed.delete('/account');
-    for (const { memberships } of await Promise.all(woken)) {
+    const owners = [home.ann, former.ann];
+    const before = await Promise.all(owners.map((owner) => owner.get('/sync')));
+    await untilWoken(server, owners, () => zed.delete('/account'));
+    for (const [index, owner] of owners.entries()) {
+      const { memberships, cursor } = await owner.get(`/sync?since=${before[index].cursor}`);
+      // A device takes in a page only if its cursor is new.
+      expect(cursor).not.toBe(before[index].cursor);
       const erased = { userId: zed.id, displayName: 'Former member', leftAt: expect.any(String) };
       expect(memberships).toContainEqual(expect.objectContaining(erased));
     }
@@ -59,9 +63,8 @@ onEachDatabase((server) => {
   test('every session ends, and signing in again makes a fresh account', async () => {
     const { ann } = await setUpHousehold(server);
     const otherPhone = await server.signIn('Ann', ann.subject);
-    const held = otherPhone.request('GET', `/sync?wait=25&since=${(await otherPhone.get('/sync')).cursor}`);
-    await ann.delete('/account');
-    expect([(await held).status, (await ann.request('GET', '/sync')).status]).toEqual([401, 401]);
+    await untilWoken(server, [ann], () => ann.delete('/account'));
+    for (const phone of [ann, otherPhone]) expect((await phone.request('GET', '/sync')).status).toBe(401);
 
     const again = await server.signIn('Ann', ann.subject);
     expect(again.id).not.toBe(ann.id);

@@ -6,6 +6,7 @@ import { grantSubscription } from '../src/subscriptions/grant';
 import { TODAY, onEachDatabase } from './each-database';
 import { DATABASES, clientFor, invite, setUpHousehold, startTestServer } from './harness';
 import { endTrial } from './trial';
+import { untilWoken } from './woken';
 
 const statusOf = async (person) => (await person.get('/account/subscription')).status;
 
@@ -41,9 +42,8 @@ describe.each(DATABASES)('with a 7-day trial and free purchases, on %s', (databa
     await ben.post('/account/subscription/purchase');
     expect((await ben.request('POST', '/weights', { petId: pet.id, grams: 1000, measuredAt: toIso(server.now()) })).status).toBe(402);
 
-    const woken = ben.get(`/sync?wait=25&since=${held.cursor}`);
-    await ann.post('/account/subscription/purchase');
-    expect(await woken).toMatchObject({ pets: [{ name: 'Renamed' }], entitlements: [{ status: 'active' }] });
+    await untilWoken(server, [ben], () => ann.post('/account/subscription/purchase'));
+    expect(await ben.get(`/sync?since=${held.cursor}`)).toMatchObject({ pets: [{ name: 'Renamed' }], entitlements: [{ status: 'active' }] });
   });
 
   test("a member whose own trial has ended is covered by the owner's", async () => {
@@ -84,7 +84,7 @@ onEachDatabase((server) => {
 
     const { cursor } = await ben.get('/sync');
     expect(await grant(` ${email.toUpperCase()}`, '30')).toBe(`${email} is subscribed until 2027-02-03.`);
-    expect(await ben.get(`/sync?wait=25&since=${cursor}`)).toMatchObject({ entitlements: [{ status: 'active' }], pets: [{}] });
+    expect(await ben.get(`/sync?since=${cursor}`)).toMatchObject({ entitlements: [{ status: 'active' }], pets: [{}] });
     await grant(ann.id, '0');
     expect(await statusOf(ann)).toBe('expired');
   });

@@ -1,5 +1,4 @@
 // Google sign-in in a browser. The whole page goes to the issuer and back, so no pop-up can be blocked.
-import { AuthRequest, ResponseType } from 'expo-auth-session';
 import type * as Phone from './sign-in';
 
 const PENDING_KEY = 'sign-in';
@@ -11,6 +10,7 @@ let answer = new URLSearchParams(location.hash.slice(1));
 if (answer.has('state')) history.replaceState(null, '', sessionStorage.getItem(PAGE_KEY) ?? location.pathname);
 
 export const startSignIn: typeof Phone.startSignIn = async (issuer, accountHint) => {
+  const { AuthRequest, ResponseType } = await import('expo-auth-session');
   const nonce = crypto.randomUUID();
   const request = new AuthRequest({
     clientId: issuer.webClientId,

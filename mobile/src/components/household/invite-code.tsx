@@ -1,8 +1,7 @@
 // A live invite: its code, its QR code and the ways to pass it on.
 import { describeMoment, inviteLink, type Household, type Invite } from '@pet-care/core';
-import type { ReactNode } from 'react';
+import { Suspense, lazy, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 import { useView } from '@/components/shell/use-device';
 import { Button, IconButton } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
@@ -13,6 +12,10 @@ import { serverAddress } from '@/lib/server-address';
 import { sharing } from '@/lib/share-text';
 import { engine } from '@/state/current-engine';
 import { PALETTES, corner } from '@/theme';
+
+const QRCode = lazy(() => import('react-native-qrcode-svg'));
+
+const QR_SIZE = 196;
 
 export function InviteCode({ household, invite }: { household: Household; invite: Invite }): ReactNode {
   const { now } = useView();
@@ -29,7 +32,7 @@ export function InviteCode({ household, invite }: { household: Household; invite
       <Column gap="xs" style={styles.centre}>
         <View accessible role="img" aria-label="QR code of the invite" style={styles.picture}>
           {/* Dark on light in both themes, which is what scanners expect. */}
-          <QRCode value={link} size={196} quietZone={24} color={PALETTES.light.ink} />
+          <Suspense><QRCode value={link} size={QR_SIZE} quietZone={24} color={PALETTES.light.ink} /></Suspense>
         </View>
         <Row wrap gap="none" style={styles.code}>
           <Text look="display" selectable testID="invite-code" style={styles.letters}>
@@ -53,7 +56,7 @@ export function InviteCode({ household, invite }: { household: Household; invite
 
 const styles = StyleSheet.create({
   centre: { alignItems: 'center' },
-  picture: { borderRadius: corner.field, overflow: 'hidden' },
+  picture: { width: QR_SIZE, height: QR_SIZE, borderRadius: corner.field, overflow: 'hidden' },
   code: { justifyContent: 'center', maxWidth: '100%' },
   letters: { letterSpacing: 6, flexShrink: 1 },
   caption: { textAlign: 'center' },
