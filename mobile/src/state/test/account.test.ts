@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { addDocument } from '../../../../server/test/sample-files';
 import { twoPeopleForEachTest } from './two-people';
 
 const twoPeople = twoPeopleForEachTest();
@@ -7,7 +8,7 @@ const twoPeople = twoPeopleForEachTest();
 async function fill({ server, ann, pet, a, dose }) {
   await addDocument(server, ann, pet);
   await a.sync();
-  //FILES
+  await a.engine.files.cachePet(pet.id);
   await a.engine.prefer(() => ({ weightUnit: 'lb' }));
   a.isOffline = true;
   await a.engine.doses.take(dose);

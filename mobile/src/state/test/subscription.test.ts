@@ -36,11 +36,10 @@ test('a dose that two people gave while nothing was shared is reported after ren
 });
 
 test('members are told once 48 hours ahead and once at the end, with who can renew', async () => {
-  const { server, ann, a, b, goTo, reconnect } = await twoPeople();
+  const { server, ann, household, a, b, goTo, reconnect } = await twoPeople();
   const told = (device) => device.messages.filter(({ id }) => /^end(ing|ed):/.test(id));
   await endTrial(server, ann, server.now() + 49 * HOUR);
-  // Anything that the server sends brings the new date with it.
-  await grantSubscription(server.services, [ann.id, '0']);
+  await ann.patch(`/households/${household.id}`, { name: 'Cottage' });
   await reconnect(a, b);
   expect(told(b)).toEqual([]);
 
