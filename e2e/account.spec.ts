@@ -7,7 +7,10 @@ async function openAccount(page) {
   await button(page, /^Ann Ann@/).click();
 }
 
-test('the weight unit is kept, and signing out asks about unsent doses and clears the browser', async ({ server, signIn }) => {
+test('the weight unit is kept, and signing out asks about unsent doses and clears the browser', async ({
+  server,
+  signIn,
+}) => {
   const { ann, pet } = await setUpHousehold(server);
   const page = await signIn(ann);
   await openAccount(page);
@@ -46,13 +49,17 @@ test('deleting the account asks first, and then takes the household from everyon
   await expect(text(owner, 'Welcome, Ann')).toBeVisible();
 });
 
-test('a deleted pet comes back with Undo, and otherwise goes with its files, across a reload', async ({ server, signIn, setTime }) => {
+test('a deleted pet comes back with Undo, and otherwise goes with its files, across a reload', async ({
+  server,
+  signIn,
+  setTime,
+}) => {
   const { ann, pet } = await setUpHousehold(server);
   await addDocument(server, ann, pet);
   const page = await signIn(ann);
   async function deletePet() {
     await openPet(page);
-    await choose(page, 'Profile');
+    await openTab(page, 'Profile');
     await button(page, 'Delete Biscuit').click();
     await button(sheet(page), 'Delete').click();
     await expect(toast(page)).toContainText('Biscuit was deleted');

@@ -1,5 +1,5 @@
 import { expect, invite, setUpHousehold, test } from './fixtures';
-import { button, choose, doseRow, goBack, openPet, openTab, tap, text } from './screens';
+import { button, doseRow, goBack, openPet, openTab, tap, text } from './screens';
 
 const OWNER_CONTROLS = /^(Add |Edit|Delete|Pause|Remove|Make an invite|Set stock|\+\d)/;
 
@@ -20,9 +20,9 @@ async function countOwnerControls(page) {
   await button(page, /^Tablet Every/).click();
   await count('task', 'History');
   await goBack(page);
-  await choose(page, 'Medicines');
+  await openTab(page, 'Medicines');
   await count('medicines', 'Tablets');
-  await choose(page, 'Profile');
+  await openTab(page, 'Profile');
   await count('profile', 'Microchip ID');
   await goBack(page);
   await openTab(page, 'Settings');

@@ -1,7 +1,7 @@
 import { addDocument, filesOnDisk, upload } from '../../server/test/sample-files';
 import { endTrial } from '../../server/test/trial';
 import { TODAY, expect, setUpHousehold, test } from '../fixtures';
-import { button, choose, doseRow, goBack, openPet, openTab, tap, text, warning } from '../screens';
+import { button, doseRow, goBack, openPet, openTab, tap, text, warning } from '../screens';
 
 /** Ann's trial ends at 07:30, while she and Ben have the app open with a lab result in it. */
 async function endOfTrial({ server, signIn, setTime }) {
@@ -20,13 +20,17 @@ async function endOfTrial({ server, signIn, setTime }) {
 
 async function tryToUpload(page) {
   await openPet(page);
-  await choose(page, 'Documents');
+  await openTab(page, 'Documents');
   await button(page, 'Choose a file').click();
   await expect(page.getByRole('heading', { name: 'Subscription' })).toBeVisible();
   await expect(text(page, 'The trial has ended')).toBeVisible();
 }
 
-test('check 12: after the trial an upload opens Subscription, and records stay viewable', async ({ server, signIn, setTime }) => {
+test('check 12: after the trial an upload opens Subscription, and records stay viewable', async ({
+  server,
+  signIn,
+  setTime,
+}) => {
   const { ann, household, owner, member } = await endOfTrial({ server, signIn, setTime });
   await tryToUpload(owner);
   await button(owner, 'Subscribe').click();
@@ -41,7 +45,11 @@ test('check 12: after the trial an upload opens Subscription, and records stay v
   expect([(await upload(server, ann, household.id)).status, filesOnDisk(server).length]).toEqual([402, 1]);
 });
 
-test('check 12: Taken goes on after the trial, and is shared once the owner subscribes', async ({ server, signIn, setTime }) => {
+test('check 12: Taken goes on after the trial, and is shared once the owner subscribes', async ({
+  server,
+  signIn,
+  setTime,
+}) => {
   server.settings.freePurchases = true;
   const { owner, member } = await endOfTrial({ server, signIn, setTime });
   await tap(doseRow(member), 'Taken');

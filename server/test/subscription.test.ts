@@ -40,10 +40,15 @@ describe.each(DATABASES)('with a 7-day trial and free purchases, on %s', (databa
     expect(held).toMatchObject({ pets: [], entitlements: [{ status: 'expired' }], memberships: [{}, {}] });
 
     await ben.post('/account/subscription/purchase');
-    expect((await ben.request('POST', '/weights', { petId: pet.id, grams: 1000, measuredAt: toIso(server.now()) })).status).toBe(402);
+    expect(
+      (await ben.request('POST', '/weights', { petId: pet.id, grams: 1000, measuredAt: toIso(server.now()) })).status,
+    ).toBe(402);
 
     await untilWoken(server, [ben], () => ann.post('/account/subscription/purchase'));
-    expect(await ben.get(`/sync?since=${held.cursor}`)).toMatchObject({ pets: [{ name: 'Renamed' }], entitlements: [{ status: 'active' }] });
+    expect(await ben.get(`/sync?since=${held.cursor}`)).toMatchObject({
+      pets: [{ name: 'Renamed' }],
+      entitlements: [{ status: 'active' }],
+    });
   });
 
   test("a member whose own trial has ended is covered by the owner's", async () => {
@@ -76,11 +81,13 @@ onEachDatabase((server) => {
   test('the operator grants and ends a subscription from another connection, while the server runs', async () => {
     const { ann, ben } = await setUpHousehold(server);
     const email = `${randomUUID()}@example.com`;
-    await clientFor(server.url).post('/auth/google', { idToken: await server.idToken('Ann', { sub: ann.subject, email }) });
+    await clientFor(server.url).post('/auth/google', {
+      idToken: await server.idToken('Ann', { sub: ann.subject, email }),
+    });
     await endTrial(server, ann);
     const database = await openDatabase(server.settings);
     onTestFinished(database.close);
-    const grant = (...args) => grantSubscription({ ...database, settings: server.settings, now: server.now }, args);
+    const grant = (...args) => grantSubscription({ ...database, now: server.now }, args);
 
     const { cursor } = await ben.get('/sync');
     expect(await grant(` ${email.toUpperCase()}`, '30')).toBe(`${email} is subscribed until 2027-02-03.`);

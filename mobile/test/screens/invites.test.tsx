@@ -41,7 +41,7 @@ test('a denied camera says so, and offers typing the code', async () => {
   const { phone } = await setUpHome();
   installCamera(false);
   const { screen, press } = await showScreens(phone, '/onboarding?way=join');
-  void press('Scan a QR code');
+  await press('Scan a QR code');
   await screen.findByText('The camera is off for this app');
   await press('Type the code');
   expect(screen.getByLabelText('Invite code')).toBeTruthy();

@@ -9,7 +9,7 @@ const MOST_DAYS = 36_500;
 const USERS_PER_READ = 1000;
 
 /** Addresses are stored encrypted, so they are compared here and not in a query. */
-async function accountsWithEmail({ db, cipher }: Services, email: string): Promise<string[]> {
+async function accountsWithEmail({ db, cipher }: Omit<Services, 'settings'>, email: string): Promise<string[]> {
   const found: string[] = [];
   for (let after = ''; ;) {
     const users = await db
@@ -25,7 +25,7 @@ async function accountsWithEmail({ db, cipher }: Services, email: string): Promi
   }
 }
 
-async function findAccount(services: Services, name: string): Promise<string> {
+async function findAccount(services: Omit<Services, 'settings'>, name: string): Promise<string> {
   const byId = services.db.selectFrom('users').select('id').where('id', '=', name).where('issuer', '!=', ERASED_ISSUER);
   const [id, ...others] = name.includes('@')
     ? await accountsWithEmail(services, name)
@@ -38,7 +38,10 @@ async function findAccount(services: Services, name: string): Promise<string> {
 }
 
 /** `args` are an e-mail address or account id, and optionally the days from now. Resolves to the line to print. */
-export async function grantSubscription(services: Services, args: string[]): Promise<string> {
+export async function grantSubscription(
+  services: Omit<Services, 'settings'> & Partial<Services>,
+  args: string[],
+): Promise<string> {
   const [account, length = String(SUBSCRIPTION_DAYS), ...rest] = args;
   if (!account || rest.length > 0) throw new SetupError('Usage: pet-care-reminder grant <e-mail or account id> [days]');
   const { data: days } = field.wholeNumber(0, MOST_DAYS).safeParse(length);

@@ -6,7 +6,11 @@ import { entitlementOf } from './cover';
 export const SUBSCRIPTION_DAYS = 365;
 
 /** Makes a person's subscription end this many days from now, and tells everyone whom it covers. */
-export async function subscribe(services: Services, userId: string, days: number): Promise<Entitlement> {
+export async function subscribe(
+  services: Omit<Services, 'settings'>,
+  userId: string,
+  days: number,
+): Promise<Entitlement> {
   const now = services.now();
   const covered = await services.transact(async (db) => {
     await db

@@ -11,6 +11,7 @@ import { ask } from '@/components/ui/question';
 import { Screen } from '@/components/ui/screen';
 import { Caption } from '@/components/ui/text';
 import { showFailure, showToast } from '@/components/ui/toast-store';
+import { forgetExportedPdf } from '@/lib/print';
 import { engine } from '@/state/current-engine';
 import { AccountRow } from './account-row';
 import { signOut } from './sign-out';
@@ -36,6 +37,7 @@ async function deleteAccount(): Promise<void> {
     .join(' ');
   if (!(await ask({ title: 'Delete your account?', message, confirm: 'Delete for good', isDestructive: true }))) return;
   await engine.deleteAccount();
+  forgetExportedPdf();
   showToast({ message: 'Your account was deleted' });
 }
 

@@ -1,8 +1,8 @@
 import { currentMembers } from '@pet-care/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { AlarmBanner } from '@/components/alarms/alarm-banners';
 import { useDevice } from '@/components/shell/use-device';
-import { AlarmBanner } from '@/components/today/device-banners';
 import { ListCard, ListRow, Section } from '@/components/ui/card';
 import { Badge, type IconName } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';

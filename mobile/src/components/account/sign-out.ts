@@ -1,5 +1,6 @@
 import { plural } from '@pet-care/core';
 import { ask } from '@/components/ui/question';
+import { forgetExportedPdf } from '@/lib/print';
 import { engine } from '@/state/current-engine';
 
 /** Tries to send what is waiting, and counts what still is: for one household, or for all. */
@@ -20,5 +21,7 @@ export async function signOut(): Promise<void> {
     confirm: 'Sign out anyway',
     isDestructive: true,
   };
-  if (unsent === 0 || (await ask(question))) await engine.signOut();
+  if (unsent > 0 && !(await ask(question))) return;
+  await engine.signOut();
+  forgetExportedPdf();
 }

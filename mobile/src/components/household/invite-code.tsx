@@ -1,6 +1,6 @@
 // A live invite: its code, its QR code and the ways to pass it on.
 import { describeMoment, inviteLink, type Household, type Invite } from '@pet-care/core';
-import { Suspense, lazy, type ReactNode } from 'react';
+import { Suspense, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useView } from '@/components/shell/use-device';
 import { Button, IconButton } from '@/components/ui/button';
@@ -12,8 +12,7 @@ import { serverAddress } from '@/lib/server-address';
 import { sharing } from '@/lib/share-text';
 import { engine } from '@/state/current-engine';
 import { PALETTES, corner } from '@/theme';
-
-const QRCode = lazy(() => import('react-native-qrcode-svg'));
+import { QrCode } from './qr-code';
 
 const QR_SIZE = 196;
 
@@ -32,7 +31,9 @@ export function InviteCode({ household, invite }: { household: Household; invite
       <Column gap="xs" style={styles.centre}>
         <View accessible role="img" aria-label="QR code of the invite" style={styles.picture}>
           {/* Dark on light in both themes, which is what scanners expect. */}
-          <Suspense><QRCode value={link} size={QR_SIZE} quietZone={24} color={PALETTES.light.ink} /></Suspense>
+          <Suspense>
+            <QrCode value={link} size={QR_SIZE} quietZone={24} color={PALETTES.light.ink} />
+          </Suspense>
         </View>
         <Row wrap gap="none" style={styles.code}>
           <Text look="display" selectable testID="invite-code" style={styles.letters}>
