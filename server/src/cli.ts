@@ -73,11 +73,11 @@ async function runRestore(folder: string, demo: boolean, replace: boolean): Prom
 }
 
 async function runGrant(args: string[], demo: boolean): Promise<void> {
-  const settings = readSettings(process.env, demo);
+  const settings = readStorageSettings(process.env, demo);
   requireDatabase(settings);
   const database = await openDatabase(settings);
   try {
-    console.log(await grantSubscription({ ...database, settings, now: Date.now }, args));
+    console.log(await grantSubscription({ ...database, now: Date.now }, args));
   } finally {
     await database.close();
   }

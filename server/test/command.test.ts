@@ -33,7 +33,7 @@ test.each(DATABASES)(
       code: 1,
       stderr: expect.stringContaining('No account'),
     });
-    const granted = await deployment.run(['grant', 'ann@example.com', '30']);
+    const granted = await deployment.run(['grant', 'ann@example.com', '30'], { GOOGLE_CLIENT_IDS: '' });
     expect(granted).toEqual({ code: 0, stdout: expect.stringContaining('is subscribed until'), stderr: '' });
     expect((await ann.get(`/sync?since=${cursor}`)).entitlements[0].status).toBe('active');
     expect(await addPet()).toBe(200);

@@ -1,6 +1,7 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../src/server';
 import { readSettings } from '../src/settings';
@@ -32,14 +33,42 @@ test.each([
   expect(() => readSettings(environment, true)).toThrow(message);
 });
 
-test('the demo refuses forwarded requests and other hosts', async () => {
+async function startDemo() {
   const dataDir = mkdtempSync(path.join(tmpdir(), 'pet-care-'));
-  const demo = await startServer(readSettings({ DATA_DIR: dataDir, PORT: '0' }, true));
+  const webRoot = path.join(dataDir, 'web');
+  mkdirSync(webRoot);
+  writeFileSync(path.join(webRoot, 'index.html'), '<p>The app</p>');
+  const demo = await startServer(readSettings({ DATA_DIR: dataDir, PORT: '0' }, true), { webRoot });
   onTestFinished(() => demo.close().then(() => rmSync(dataDir, { recursive: true })));
+  return demo;
+}
+
+test('the demo refuses forwarded requests and other hosts', async () => {
+  const demo = await startDemo();
   const statusWith = async (headers) => (await demo.app.inject({ url: '/health', headers })).statusCode;
   expect([
     await statusWith({}),
     await statusWith({ host: 'example.com' }),
     await statusWith({ 'x-forwarded-proto': 'https' }),
   ]).toEqual([200, 403, 403]);
+});
+
+test("the demo's sign-in and the web app's pages answer any address without a 500", async () => {
+  const { app } = await startDemo();
+  const pieces = ['http://localhost', '/', '..', '%', '%00', '%0d%0a', '%ED%A0%80', '#', '@', '[', 'constructor', 'a'];
+  const text = fc.array(fc.constantFrom(...pieces), { maxLength: 4 }).map((chosen) => chosen.join(''));
+  const signIn = fc
+    .tuple(text, text, text)
+    .map(
+      ([to, state, who]) =>
+        `demo-issuer/authorize?nonce=n&state=${state}&login_hint=${who}&redirect_uri=http://localhost${to}`,
+    );
+  const statuses = new Set();
+  const property = fc.asyncProperty(fc.oneof(text, signIn), async (address) => {
+    const { statusCode } = await app.inject({ url: `http://localhost/${address}`, headers: { accept: 'text/html' } });
+    statuses.add(statusCode);
+    expect(statusCode).toBeLessThan(500);
+  });
+  await fc.assert(property, { numRuns: 400, seed: 1 });
+  expect([...statuses]).toEqual(expect.arrayContaining([200, 302, 400]));
 });

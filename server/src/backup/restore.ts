@@ -1,7 +1,6 @@
 // Loads a backup into either engine, in one transaction: a restore that fails leaves the database as it was.
 import { hash, randomUUID } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, readdirSync, renameSync, rmSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { CamelCasePlugin, Migrator, sql } from 'kysely';
 import { createCipher } from '../database/cipher';
 import { findKey, keyFile } from '../database/key';
