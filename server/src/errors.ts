@@ -4,6 +4,7 @@ import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from
 
 const FRAMEWORK_CODES: Record<number, string> = { 400: 'bad_input', 413: 'too_large', 415: 'unsupported_type' };
 const OUTAGE_RETRY_SECONDS = 5;
+const MOST_DEPTH = 16;
 
 /** Faults that pass, by the codes of Node, SQLite and PostgreSQL. The `pg` package gives its own errors no code. */
 const OUTAGES = [
@@ -40,12 +41,19 @@ export function answerError(error: FastifyError | Refusal, request: FastifyReque
   return reply.code(status).send({ code, message, ...details });
 }
 
+const isTooDeep = (value: unknown, room = MOST_DEPTH): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (room === 0 || Object.values(value).some((inner) => isTooDeep(inner, room - 1)));
+
 /** An action whose fields are all optional may come with no body, which Fastify's own parser refuses. */
 export function parseJsonBodies(app: FastifyInstance): void {
   const parse = app.getDefaultJsonParser('error', 'error');
   app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) => {
-    void parse(request, body || '{}', (error, value) =>
-      done(error && badInput('body', 'This is not valid JSON.'), value),
-    );
+    void parse(request, body || '{}', (error, value) => {
+      if (error) done(badInput('body', 'This is not valid JSON.'));
+      else if (isTooDeep(value)) done(badInput('body', `Nest at most ${MOST_DEPTH} levels deep.`));
+      else done(null, value);
+    });
   });
 }

@@ -55,10 +55,13 @@ export function supplyOf(
 }
 
 export function supplies(records: Records, now: number): Supply[] {
-  const tasks = Object.values(records.tasks);
+  const tasksOf = new Map<string | null, Task[]>();
+  for (const task of Object.values(records.tasks)) {
+    if (!tasksOf.get(task.medicationId)?.push(task)) tasksOf.set(task.medicationId, [task]);
+  }
   return Object.values(records.medications)
     .filter((medication) => !medication.deletedAt && records.pets[medication.petId]?.archived === false)
-    .map((medication) => supplyOf(records, medication, now, tasks));
+    .map((medication) => supplyOf(records, medication, now, tasksOf.get(medication.id) ?? []));
 }
 
 export function describeSupply({ medication, daysRemaining }: Supply): string {
