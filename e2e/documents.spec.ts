@@ -3,7 +3,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { PNG, addDocument, download, filesOnDisk, pdfFile } from '../server/test/sample-files';
 import { documentRow, expectPage, filesInBrowser, openDocuments, pick } from './documents';
 import { expect, invite, setUpHousehold, test } from './fixtures';
-import { button, choose, field, goBack, sheet, text, warning } from './screens';
+import { button, choose, field, goBack, openTab, sheet, text, warning } from './screens';
 
 const documentsOf = async (person) => (await person.get('/sync')).documents;
 
@@ -94,7 +94,7 @@ test('a document that is not on the device says so, and opens when the connectio
   await expectPage(page, 'Page 1 of 1. Blood panel');
 });
 
-test('a long PDF draws only the pages near the window', async ({ server, signIn }) => {
+test('a long PDF draws only the pages near the window, and keeps its place in a zoom', async ({ server, signIn }) => {
   const { ann, pet } = await setUpHousehold(server);
   await addDocument(
     server,
@@ -109,6 +109,8 @@ test('a long PDF draws only the pages near the window', async ({ server, signIn 
   await page.getByRole('document', { name: 'Blood panel' }).press('End');
   await expectPage(page, 'Page 200 of 200. Day 200');
   await expect.poll(() => page.locator('canvas').count()).toBeLessThan(6);
+  await button(page, 'Zoom in').click();
+  await expect(page.getByRole('img', { name: 'Page 200 of 200' })).toBeInViewport();
 });
 
 test("a file that can't be shown says why, and offers a copy", async ({ server, signIn }) => {
@@ -171,7 +173,9 @@ test('signing out takes the files from the browser', async ({ server, signIn }) 
   const page = await signIn(ann);
   await openDocuments(page);
   await expect.poll(() => filesInBrowser(page)).toBe(1);
-  await page.goto(`${server.url}/account`);
+  await goBack(page);
+  await openTab(page, 'Settings');
+  await button(page, /^Account/).click();
   await button(page, 'Sign out').click();
   await expect.poll(() => filesInBrowser(page)).toBe(0);
 });

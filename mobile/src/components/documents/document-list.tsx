@@ -40,7 +40,7 @@ function DocumentRow({ document }: { document: PetDocument }): ReactNode {
       trailing={<Icon name={icon} colour={colour} />}
       onPress={() => router.push(`/document/${id}`)}
     >
-      <Caption colour={colour}>{words}</Caption>
+      <Caption colour={isUnsent ? colour : 'muted'}>{words}</Caption>
     </ListRow>
   );
 }
@@ -48,7 +48,7 @@ function DocumentRow({ document }: { document: PetDocument }): ReactNode {
 export function DocumentList({ pet }: { pet: Pet }): ReactNode {
   const mayAdd = useMay(pet.householdId, 'record');
   const [shown, setShown] = useState(PAGE);
-  const documents = Object.values(useDevice(({ records }) => [records.documents] as const)[0])
+  const documents = Object.values(useDevice(({ records }) => records.documents))
     .filter(({ petId }) => petId === pet.id)
     .sort((a, b) => Date.parse(b.uploadedAt) - Date.parse(a.uploadedAt));
   return (

@@ -26,9 +26,12 @@ export function DocumentScreen({ document }: { document: PetDocument }): ReactNo
     <IconButton icon="pencil" label="Edit document" onPress={() => openEditDocumentSheet(document)} />
   );
   const footer = (
-    <Row style={{ justifyContent: 'space-around' }}>
-      <IconButton icon="minus" label="Zoom out" onPress={() => setZoom(Math.max(1, zoom - 1))} />
-      <IconButton icon="plus" label="Zoom in" onPress={() => setZoom(Math.min(MOST_ZOOM, zoom + 1))} />
+    <Row>
+      <Row gap="xs" grow>
+        <IconButton icon="minus" label="Zoom out" onPress={() => setZoom(Math.max(1, zoom - 1))} />
+        <Caption aria-live="polite">{`${zoom * 100}%`}</Caption>
+        <IconButton icon="plus" label="Zoom in" onPress={() => setZoom(Math.min(MOST_ZOOM, zoom + 1))} />
+      </Row>
       <IconButton icon="share" label="Share a copy" onPress={() => engine.files.share(document)} />
       {mayChange && <IconButton icon="trash" label="Delete document" colour="danger" onPress={remove} />}
     </Row>

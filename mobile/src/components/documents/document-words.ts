@@ -11,7 +11,7 @@ export const CATEGORIES: Record<PetDocument['category'], { label: string; icon: 
 /** "PDF · 2.0 MB" */
 export function describeFile({ mimeType, sizeBytes }: Omit<StoredFile, 'key'>): string {
   const kilobytes = Math.ceil(sizeBytes / 1024);
-  const size = kilobytes < 1000 ? `${kilobytes} KB` : `${(kilobytes / 1024).toFixed(1)} MB`;
+  const size = kilobytes < 1000 ? `${kilobytes}\u00a0KB` : `${(kilobytes / 1024).toFixed(1)}\u00a0MB`;
   return `${mimeType.split('/')[1]!.toUpperCase()} · ${size}`;
 }
 

@@ -24,7 +24,7 @@ export function UnreadablePicture({ children }: { children?: ReactNode }): React
     <EmptyState
       icon="image"
       title="This picture can't be shown here"
-      message="It may be damaged, or in HEIC format, which most browsers and some older phones can't show."
+      message="It may be damaged, or a HEIC, which most browsers and older phones can't show."
     >
       {children}
     </EmptyState>
