@@ -175,7 +175,6 @@ test('signing out takes the files from the browser', async ({ server, signIn }) 
   await expect.poll(() => filesInBrowser(page)).toBe(1);
   await goBack(page);
   await openTab(page, 'Settings');
-  await button(page, /^Account/).click();
   await button(page, 'Sign out').click();
   await expect.poll(() => filesInBrowser(page)).toBe(0);
 });

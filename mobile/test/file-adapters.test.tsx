@@ -141,3 +141,36 @@ test('a picked file is measured before it is read', async () => {
   await expect(pickFile()).rejects.toThrow('over 5 MB');
   expect([read.mock.calls, filesUnder(Paths.cache)]).toEqual([[], []]);
 });
+
+test("an upload reaches React Native's networking as a form that names the file, and a download comes back as bytes", async () => {
+  const sent = [];
+  const replies = [
+    { status: 200, responseText: '{"key":"1"}' },
+    { status: 200, response: BYTES.buffer },
+    { status: 404, response: new Uint8Array(Buffer.from('{"code":"not_found"}')).buffer },
+  ];
+  class Request {
+    onloadend = null;
+    headers = {};
+    open() {}
+    getAllResponseHeaders = () => '';
+    setRequestHeader = (name, value) => (this.headers[name.toLowerCase()] = value);
+    send(body) {
+      sent.push({ parts: body?.getParts(), headers: this.headers });
+      Object.assign(this, replies.shift()).onloadend();
+    }
+  }
+  Object.assign(globalThis, {
+    XMLHttpRequest: Request,
+    FormData: require('react-native/Libraries/Network/FormData').default,
+  });
+  const http = require('@/lib/http').createHttp('https://example.test');
+
+  const file = await files.formPart('ann_1');
+  expect(await http({ method: 'POST', path: '/media', file })).toEqual({ status: 200, body: { key: '1' } });
+  expect(sent[0].parts).toMatchObject([{ fieldName: 'file', uri: await files.address('ann_1') }]);
+  // Android refuses to send a form under any other type.
+  expect(sent[0].headers['content-type'] ?? 'multipart/form-data').toBe('multipart/form-data');
+  const fetchFile = () => http({ method: 'GET', path: '/media/1', expectsBytes: true });
+  expect([(await fetchFile()).body, (await fetchFile()).body]).toEqual([BYTES, { code: 'not_found' }]);
+});

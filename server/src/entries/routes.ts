@@ -1,5 +1,6 @@
 import { authorise, notFound, type EntryTable, type Records } from '@pet-care/core';
 import type { FastifyInstance } from 'fastify';
+import { byId } from '../database/queries';
 import { loadHousehold } from '../households/store';
 import { describeByStoredFile } from '../media/links';
 import { locate } from '../pets/records';
@@ -11,8 +12,7 @@ import { readEntries } from './store';
 const NOUNS = { weights: 'Weight', symptoms: 'Symptom', documents: 'Document', appointments: 'Appointment' } as const;
 
 function serveEntries(app: FastifyInstance, services: Services, table: EntryTable): void {
-  const read = (store: Store, id: string): ReturnType<typeof readEntries> =>
-    readEntries(store, table, (where) => where('id', '=', id));
+  const read = (store: Store, id: string): ReturnType<typeof readEntries> => readEntries(store, table, byId, { id });
   const existing = {
     locate: (id: string): ReturnType<typeof locate> => locate(services, table, id),
     load: async (store: Store, id: string): Promise<object> => ({ [table]: await read(store, id) }),

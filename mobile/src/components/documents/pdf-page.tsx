@@ -14,9 +14,16 @@ interface Props {
   onFailure(): void;
 }
 
+/** `getTextContent` loops over a stream with `for await`, which many iPhones can't do. */
 async function wordsOf(page: PDFPageProxy): Promise<string> {
-  const { items } = await page.getTextContent();
-  return items.map((item) => ('str' in item ? item.str + (item.hasEOL ? '\n' : '') : '')).join('');
+  const reader = (
+    page.streamTextContent() as ReadableStream<{ items: { str: string; hasEOL: boolean }[] }>
+  ).getReader();
+  let words = '';
+  for (let part = await reader.read(); !part.done; part = await reader.read()) {
+    for (const { str, hasEOL } of part.value.items) words += hasEOL ? `${str}\n` : str;
+  }
+  return words;
 }
 
 /** Holds pixels only while it is near the window, so that a long document takes little memory. */

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE } from '@pet-care/core';
 import { expect, test, vi } from 'vitest';
-import { PNG, addDocument, download, pdfFile, upload } from '../../../../server/test/sample-files';
+import { PNG, addDocument, download, filesOnDisk, pdfFile, upload } from '../../../../server/test/sample-files';
 import { createHttp } from '../../lib/http';
 import { openDevice } from './test-device';
 import { twoPeopleForEachTest } from './two-people';
@@ -262,4 +262,17 @@ test('a start with unreadable storage drops no file', async () => {
   device.isUnreadable = false;
   await allSent();
   expect(await statusOf(`/documents/${id}`)).toBe(200);
+});
+
+test('deleting the account leaves no file on the device, unsent ones included, or on the server', async () => {
+  const { server, ann, ben, pet, device, attach, holdFiles } = await setUp();
+  const before = filesOnDisk(server).length;
+  const { storageKey } = await addDocument(server, ann, pet);
+  await device.sync();
+  await device.engine.files.cachePet(pet.id);
+  holdFiles();
+  await attach();
+  await device.engine.deleteAccount();
+  await soon(() => expect(device.files.size).toBe(0));
+  expect([(await download(server, ben, storageKey)).status, filesOnDisk(server).length]).toEqual([404, before]);
 });
