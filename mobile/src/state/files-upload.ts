@@ -58,7 +58,7 @@ export function createUploads(
       const name = fileName(user.id, key);
       if (sent.has(key) || !names.includes(name)) continue;
       const file = await ports.files.formPart(name);
-      if (activeUser(device)?.id !== user.id) throw new Error('Its author has signed out.');
+      if (activeUser(device)?.id !== user.id) throw new Error('Its author is no longer signed in.');
       const path = `/media?householdId=${write.householdId}&key=${key}`;
       await backend.call({ method: 'POST', path, file, timeout: TRANSFER_TIMEOUT }, storedFileSchema);
       sent.add(key);

@@ -70,7 +70,7 @@ export function createFiles(device: Device, backend: Backend): Files {
       store.setState({ names: new Set(names).add(name) });
     });
 
-  /** Someone who has signed out keeps only the files of their unsent writes. */
+  /** An earlier user of the device keeps only the files of their unsent writes. */
   async function neededBy(userId: string): Promise<string[]> {
     if (userId !== activeUser(device)?.id) {
       const { queue } = await loadUserData(ports.storage, userId);

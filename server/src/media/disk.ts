@@ -11,7 +11,7 @@ export const mediaFile = (dataDir: string, file: string): string => path.join(me
 const pathOf = ({ settings }: Disk, file: string): string => mediaFile(settings.dataDir, file);
 const draftOf = (disk: Disk, file: string): string => `${pathOf(disk, file)}.part`;
 
-async function syncFolder(folder: string): Promise<void> {
+export async function syncFolder(folder: string): Promise<void> {
   const handle = await open(folder);
   await handle.sync().finally(() => handle.close());
 }
