@@ -2,7 +2,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { DIST, expect, test } from './fixtures';
-import { button, openTab, text } from './screens';
+import { button, goBack, openTab, text } from './screens';
 
 test('the demo signs in a sample person, and then a fresh account', async ({ profiles }, testInfo) => {
   const demo = spawn(process.execPath, [`${DIST}/cli.js`, '--demo'], {
@@ -16,8 +16,19 @@ test('the demo signs in a sample person, and then a fresh account', async ({ pro
 
     await button(page, 'Try as Sam (member)').click();
     await openTab(page, 'Pets');
-    for (const name of [/^Clover Rabbit/, /^Juniper Dog/, /^Miso Cat/]) await expect(button(page, name)).toBeVisible();
+    for (const name of [/^Clover Rabbit/, /^Juniper Dog/, /^Miso Cat/, /^Pip Budgie/])
+      await expect(button(page, name)).toBeVisible();
     expect(page.url()).not.toContain('id_token');
+    await button(page, /^Pip Budgie/).click();
+    for (const [part, entry] of Object.entries({
+      Weight: '34 g',
+      Health: 'Fluffed up',
+      Appointments: 'Avian check-up',
+    })) {
+      await openTab(page, part);
+      await expect(text(page, entry).first()).toBeVisible();
+    }
+    await goBack(page);
 
     await openTab(page, 'Settings');
     await button(page, 'Sign out').click();

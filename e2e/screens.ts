@@ -1,4 +1,6 @@
 // Finding things on the screens, and the steps that several journeys share.
+import AxeBuilder from '@axe-core/playwright';
+import { expect, test } from '@playwright/test';
 
 export const button = (within, name) => within.getByRole('button', { name, exact: true });
 
@@ -17,8 +19,8 @@ export const toast = (page) => page.getByRole('status');
 
 export const warning = (page, words) => page.getByRole('alert').filter({ hasText: words });
 
-export const doseRow = (page, time = '08:00', title = 'Tablet') =>
-  page.getByRole('group', { name: `Biscuit: ${title}${time ? `, ${time}` : ''}`, exact: true });
+export const doseRow = (page, time = '08:00', title = 'Tablet', pet = 'Biscuit') =>
+  page.getByRole('group', { name: `${pet}: ${title}${time ? `, ${time}` : ''}`, exact: true });
 
 /** `action` is Taken, Snooze, Skip or, for the round mark, "Mark as given". */
 export const tap = (row, action) => row.getByRole('button', { name: `${action}: ` }).click();
@@ -48,3 +50,25 @@ export async function openStock(page, name = 'Tablets') {
 }
 
 export const goBack = (page) => button(page, 'Back').click();
+
+/** Leaves a picture of the screen with the test's results, and fails on any serious barrier to access. */
+export async function inspect(page, name) {
+  await page.screenshot({ path: test.info().outputPath(`${name}.png`) });
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(
+    serious.map(({ id, nodes }) => `${id}: ${nodes[0].html}`),
+    name,
+  ).toEqual([]);
+}
+
+export async function startPet(page, name) {
+  await button(page, 'Record or add').click();
+  await button(sheet(page), 'Add a pet').click();
+  await field(page, 'Name').fill(name);
+}
+
+export async function searchKind(page, words) {
+  await button(page, 'More').click();
+  await field(sheet(page), 'Search').fill(words);
+}

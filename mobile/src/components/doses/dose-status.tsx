@@ -3,6 +3,7 @@ import {
   describeDuration,
   describeOutcome,
   decidingAction,
+  isExpired,
   isShared,
   secondReports,
   wasLate,
@@ -31,7 +32,9 @@ function statusInWords(records: Records, dose: Dose, now: number, isChecking: bo
   if (dose.status === 'missed') return ['Missed', 'danger'];
   if (dose.untracked) return ['No reminder was set for this time', 'muted'];
   if (!isDue(dose, now)) return [undefined, 'muted'];
-  if (isChecking && isShared(records, dose.householdId)) return ['Checking whether someone has done it…', 'muted'];
+  if (isChecking && isShared(records, dose.householdId) && !isExpired(records, dose.householdId)) {
+    return ['Checking whether someone has done it…', 'muted'];
+  }
   const waited = now - Date.parse(dose.scheduledAt);
   return [waited < 5 * MINUTE ? 'Due now' : `Due ${describeDuration(waited)} ago`, 'attention'];
 }

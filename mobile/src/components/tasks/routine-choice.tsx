@@ -2,9 +2,8 @@
 import { kindOf, type Pet, type Routine } from '@pet-care/core';
 import { useState, type ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { ScrollView } from 'react-native';
-import { Choice } from '@/components/ui/chips';
 import { Field } from '@/components/ui/field';
+import { SidewaysChoice } from '@/components/ui/sideways-choice';
 import { routineValues, type TaskValues } from './task-values';
 
 export function RoutineChoice({ pet }: { pet: Pet }): ReactNode {
@@ -22,15 +21,12 @@ export function RoutineChoice({ pet }: { pet: Pet }): ReactNode {
 
   return (
     <Field label="Start from a template">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
-        <Choice
-          inLine
-          label="Template"
-          options={routines.map(({ title }) => [title, title])}
-          value={chosen}
-          onChange={(picked) => fillIn(routines.find(({ title }) => title === picked)!)}
-        />
-      </ScrollView>
+      <SidewaysChoice
+        label="Template"
+        options={routines.map(({ title }) => [title, title])}
+        value={chosen}
+        onChange={(picked) => fillIn(routines.find(({ title }) => title === picked)!)}
+      />
     </Field>
   );
 }

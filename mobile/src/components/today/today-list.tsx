@@ -1,6 +1,7 @@
 import { addDays, buildDay, dateAt, may, timeAt, type Pet } from '@pet-care/core';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { AlarmBanner } from '@/components/alarms/alarm-banners';
 import { DayAppointments } from '@/components/appointments/day-appointments';
 import { NoPets } from '@/components/pets/pet-list';
 import { petsInOrder } from '@/components/pets/pet-badge';
@@ -8,15 +9,15 @@ import { useView } from '@/components/shell/use-device';
 import { TaskStarters } from '@/components/tasks/task-starters';
 import { Button } from '@/components/ui/button';
 import { CardSlice } from '@/components/ui/card';
-import { Choice } from '@/components/ui/chips';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Column } from '@/components/ui/layout';
 import { LongList } from '@/components/ui/long-list';
+import { SidewaysChoice } from '@/components/ui/sideways-choice';
 import { Caption, Text } from '@/components/ui/text';
 import { alarmHelp } from '@/lib/lifecycle';
 import { engine } from '@/state/current-engine';
 import { space } from '@/theme';
-import { AlarmBanner, SyncBanners } from './device-banners';
+import { SyncBanners } from './device-banners';
 import { NoticeBanners } from './notice-banners';
 import { rowContent } from './row-content';
 import { SummaryCard } from './summary-card';
@@ -97,15 +98,12 @@ export function TodayList(): ReactNode {
       <SyncBanners deviceZone={deviceZone} />
       {hasTasks && <AlarmBanner />}
       {pets.length > 1 && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false}>
-          <Choice
-            inLine
-            label="Pet"
-            options={[[undefined, 'All pets'], ...pets.map(({ id, name }) => [id, name] as const)]}
-            value={chosenPet?.id}
-            onChange={choosePet}
-          />
-        </ScrollView>
+        <SidewaysChoice
+          label="Pet"
+          options={[[undefined, 'All pets'], ...pets.map(({ id, name }) => [id, name] as const)]}
+          value={chosenPet?.id}
+          onChange={choosePet}
+        />
       )}
       <DayAppointments part="near" dayOffset={dayOffset} petId={chosenPet?.id} />
       {items.length === 0 && <NothingScheduled pet={chosenPet ?? pets[0]} dayOffset={dayOffset} />}
