@@ -10,6 +10,7 @@ test('a rabbit gets a breed, a rough age, a photo and an odd chip number', async
   const page = await signIn(ann);
   await startPet(page, 'Clover');
   await inspect(page, 'new');
+  await field(page, 'Breed').click();
   await button(page, 'Labrador Retriever').click();
   await choose(page, 'Rabbit');
   await expect(field(page, 'Breed')).toHaveValue('');
@@ -25,6 +26,7 @@ test('a rabbit gets a breed, a rough age, a photo and an odd chip number', async
   await button(page, 'Save').click();
   await expect(text(page, 'The birth date is in the future.')).toBeVisible();
   await choose(page, 'Rough guess');
+  await expect(text(page, /^Not saved/)).toHaveCount(0);
   await field(page, 'About how old').fill(' 2,5 ');
   await field(page, 'Tattoo').fill('L 07');
   await field(page, 'Microchip ID').fill('0098511');

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { APPOINTMENT_TYPES, instantOf, kindOf, matchesTyped, zoneOf, type Appointment, type Pet } from '@pet-care/core';
+import { APPOINTMENT_TYPES, instantOf, kindOf, matchesTyped, type Appointment, type Pet } from '@pet-care/core';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm, useFormContext, useWatch } from 'react-hook-form';
+import { useHouseholdDay } from '@/components/pets/use-household-day';
 import { useView } from '@/components/shell/use-device';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
@@ -76,10 +77,9 @@ interface Props {
 }
 
 export function AppointmentForm({ pet, appointment, after }: Props): ReactNode {
-  const { records } = useView();
+  const { zone } = useHouseholdDay(pet);
   const [id] = useState(() => appointment?.id ?? engine.newId());
   const [initial] = useState(() => {
-    const zone = zoneOf(records, pet.householdId);
     if (appointment) return valuesOf(appointment, zone);
     return after ? valuesAfter(after, zone) : emptyValues(zone);
   });

@@ -1,17 +1,17 @@
 // The commonest kinds in one tap, and every other in a sheet with a search.
-import { CATALOGUE, searchKinds, type KindId } from '@pet-care/core';
+import { CATALOGUE, KINDS, searchKinds, type KindId } from '@pet-care/core';
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Button } from '@/components/ui/button';
 import { Field, TextField } from '@/components/ui/field';
 import { Icon, type IconName } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { usePalette } from '@/components/ui/palette';
 import { closeSheet, openSheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { Button } from '@/components/ui/button';
 import { corner, pressedLook, space } from '@/theme';
 
-const FIRST_OFFERED = searchKinds('').slice(0, 3);
+const FIRST_OFFERED = KINDS.slice(0, 3);
 
 interface TileProps {
   icon: IconName;
@@ -19,10 +19,9 @@ interface TileProps {
   /** Left out for a tile that only opens the sheet. */
   isChosen?: boolean;
   onPress(): void;
-  width: keyof typeof WIDTHS;
 }
 
-function Tile({ icon, label, isChosen, onPress, width }: TileProps): ReactNode {
+function Tile({ icon, label, isChosen, onPress }: TileProps): ReactNode {
   const { skyWash, card, sky, line } = usePalette();
   const colour = isChosen ? 'sky' : 'ink';
   return (
@@ -32,7 +31,6 @@ function Tile({ icon, label, isChosen, onPress, width }: TileProps): ReactNode {
       onPress={onPress}
       style={({ pressed }) => [
         styles.tile,
-        WIDTHS[width],
         { backgroundColor: isChosen ? skyWash : card, borderColor: isChosen ? sky : line },
         pressed && pressedLook,
       ]}
@@ -51,17 +49,9 @@ interface Props {
   onChange(kind: KindId, name?: string): void;
 }
 
-function tilesOf(kinds: KindId[], width: TileProps['width'], { value, onChange }: Props): ReactNode {
-  return kinds.map((kind) => (
-    <Tile
-      key={kind}
-      icon={CATALOGUE[kind].icon}
-      label={CATALOGUE[kind].label}
-      width={width}
-      isChosen={kind === value}
-      onPress={() => onChange(kind)}
-    />
-  ));
+function KindTile({ kind, value, onChange }: Props & { kind: KindId }): ReactNode {
+  const { icon, label } = CATALOGUE[kind];
+  return <Tile icon={icon} label={label} isChosen={kind === value} onPress={() => onChange(kind)} />;
 }
 
 function KindSheet(props: Props): ReactNode {
@@ -84,13 +74,15 @@ function KindSheet(props: Props): ReactNode {
           <Text look="label" colour="muted">
             {family}
           </Text>
-          <Row wrap role="radiogroup" aria-label={family} style={styles.tiles}>
-            {tilesOf(
-              found.filter((kind) => CATALOGUE[kind].family === family),
-              'third',
-              props,
-            )}
-          </Row>
+          <View role="radiogroup" aria-label={family} style={styles.grid}>
+            {found
+              .filter((kind) => CATALOGUE[kind].family === family)
+              .map((kind) => (
+                <View key={kind} style={styles.cell}>
+                  <KindTile kind={kind} {...props} />
+                </View>
+              ))}
+          </View>
         </Column>
       ))}
       {name !== '' && (
@@ -116,21 +108,23 @@ export function KindField({ value, onChange }: Props): ReactNode {
   return (
     <Field label="Kind">
       <Row wrap role="radiogroup" aria-label="Kind" style={styles.tiles}>
-        {tilesOf(offered, 'share', { value, onChange })}
-        <Tile icon="search" label="More" width="share" onPress={search} />
+        {offered.map((kind) => (
+          <KindTile key={kind} kind={kind} value={value} onChange={onChange} />
+        ))}
+        <Tile icon="search" label="More" onPress={search} />
       </Row>
     </Field>
   );
 }
 
-const WIDTHS = StyleSheet.create({
-  share: { minWidth: 56, flexGrow: 1 },
-  third: { minWidth: '31%', maxWidth: '100%' },
-});
-
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
+  cell: { minWidth: '33.3%', maxWidth: '100%', padding: space.xs },
   tile: {
+    minWidth: 56,
+    maxWidth: '100%',
+    flexGrow: 1,
     alignItems: 'center',
     gap: space.xs,
     paddingHorizontal: space.xs,

@@ -3,8 +3,6 @@ import type { ReactNode } from 'react';
 import { StoredImage } from '@/components/media/stored-image';
 import { Badge } from '@/components/ui/icon';
 
-export { describePet } from '@pet-care/core';
-
 export const petsInOrder = (records: Records): Pet[] =>
   Object.values(records.pets)
     .filter(({ archived }) => !archived)

@@ -5,11 +5,9 @@ import {
   ID_LABELS,
   SEXES,
   capitalise,
-  dateAt,
   idsFor,
   microchipHint,
   suggestBreeds,
-  zoneOf,
   type Household,
   type KindId,
   type Pet,
@@ -21,17 +19,20 @@ import { PhotoField } from '@/components/media/photo-field';
 import { Card } from '@/components/ui/card';
 import { changedFields } from '@/components/ui/changed-fields';
 import type { Option } from '@/components/ui/chips';
+import { Field } from '@/components/ui/field';
 import { FormChoice, FormPicker, FormText } from '@/components/ui/form-fields';
 import { FormScreen } from '@/components/ui/form-screen';
 import { goBack } from '@/components/ui/screen';
+import { Segments } from '@/components/ui/segments';
 import { AS_IF_TYPED, Suggestions } from '@/components/ui/suggestions';
 import { Caption } from '@/components/ui/text';
 import { engine } from '@/state/current-engine';
 import { KindField } from './kind-field';
 import { petFormSchema, petValues, type PetEntry, type PetValues } from './pet-values';
+import { useHouseholdDay } from './use-household-day';
 
 const SEX_OPTIONS = SEXES.map((sex): Option<string> => [sex, capitalise(sex)]);
-const AGE_OPTIONS = AGE_UNITS.map((unit): Option<string> => [unit, `${capitalise(unit)}s`]);
+const AGE_OPTIONS = AGE_UNITS.map((unit): Option<PetValues['ageUnit']> => [unit, `${capitalise(unit)}s`]);
 const BIRTH_OPTIONS: Option<PetValues['birthKnown']>[] = [
   ['exactly', 'Exact date'],
   ['roughly', 'Rough guess'],
@@ -81,12 +82,20 @@ function Photo(): ReactNode {
 function BreedField(): ReactNode {
   const { setValue } = useFormContext<PetValues>();
   const { kind, breed } = usePetValues();
+  // They stay once the field is left, because tapping one leaves it.
+  const [wasEntered, setEntered] = useState(false);
   return (
     <>
-      <FormText name="breed" label="Breed" autoCapitalize="words" autoCorrect={false} />
+      <FormText
+        name="breed"
+        label="Breed"
+        autoCapitalize="words"
+        autoCorrect={false}
+        onFocus={() => setEntered(true)}
+      />
       <Suggestions
         label="Suggested breeds"
-        words={suggestBreeds(kind, breed)}
+        words={wasEntered ? suggestBreeds(kind, breed) : []}
         onPick={(picked) => setValue('breed', picked, AS_IF_TYPED)}
       />
     </>
@@ -94,16 +103,28 @@ function BreedField(): ReactNode {
 }
 
 function AgeFields(): ReactNode {
-  const { birthKnown } = usePetValues();
+  const { setValue, clearErrors } = useFormContext<PetValues>();
+  const { birthKnown, ageUnit } = usePetValues();
+  function switchTo(known: PetValues['birthKnown']): void {
+    setValue('birthKnown', known, AS_IF_TYPED);
+    clearErrors(['birthDate', 'age']);
+  }
   return (
     <>
-      <FormChoice name="birthKnown" label="Birthday" options={BIRTH_OPTIONS} />
+      <Field label="Age">
+        <Segments label="What is known" groups={[BIRTH_OPTIONS]} value={birthKnown} onChange={switchTo} />
+      </Field>
       {birthKnown === 'exactly' ? (
         <FormPicker name="birthDate" mode="date" label="Birth date" optional />
       ) : (
         <>
           <FormText name="age" label="About how old" inputMode="decimal" />
-          <FormChoice name="ageUnit" label="Counted in" options={AGE_OPTIONS} />
+          <Segments
+            label="Counted in"
+            groups={[AGE_OPTIONS]}
+            value={ageUnit}
+            onChange={(unit) => setValue('ageUnit', unit, AS_IF_TYPED)}
+          />
         </>
       )}
     </>
@@ -129,11 +150,9 @@ function IdFields({ saved }: { saved?: Pet }): ReactNode {
 
 export function PetForm({ pet, households }: { pet?: Pet; households: Household[] }): ReactNode {
   const [id] = useState(() => pet?.id ?? engine.newId());
-  const [initial] = useState(() => {
-    const { records, now } = engine.store.getState();
-    const householdId = pet?.householdId ?? households[0]!.id;
-    return petValues(householdId, dateAt(now, zoneOf(records, householdId)), pet);
-  });
+  const householdId = pet?.householdId ?? households[0]!.id;
+  const { today } = useHouseholdDay({ householdId });
+  const [initial] = useState(() => petValues(householdId, today, pet));
   const form = useForm<PetValues, unknown, PetEntry>({ resolver: zodResolver(petFormSchema), defaultValues: initial });
 
   async function save(entry: PetEntry): Promise<() => void> {

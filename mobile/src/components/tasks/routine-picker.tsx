@@ -1,11 +1,9 @@
 // A kind's usual care, to tick and add together. Nothing is ticked until the person does it.
 import {
-  dateAt,
   hasRhythm,
   plural,
   routinesFor,
   taskOfRoutine,
-  zoneOf,
   type CareRoutine,
   type Pet,
   type Repeat,
@@ -13,15 +11,16 @@ import {
 } from '@pet-care/core';
 import { useState, type ReactNode } from 'react';
 import { PetBadge } from '@/components/pets/pet-badge';
-import { useView } from '@/components/shell/use-device';
+import { useHouseholdDay } from '@/components/pets/use-household-day';
+import { useDevice } from '@/components/shell/use-device';
 import { Button } from '@/components/ui/button';
 import { ListCard, ListRow, Section } from '@/components/ui/card';
 import { Badge } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Screen, goBack } from '@/components/ui/screen';
 import { Caption, Text } from '@/components/ui/text';
-import { showToast } from '@/components/ui/toast-store';
 import { engine } from '@/state/current-engine';
+import { size } from '@/theme';
 import { RoutineRow } from './routine-row';
 import { openTemplate } from './task-starters';
 import { TASK_TYPE_LOOKS } from './task-types';
@@ -39,11 +38,11 @@ const AddedRow = ({ title }: { title: string }): ReactNode => (
 );
 
 export function RoutinePicker({ pet }: { pet: Pet }): ReactNode {
-  const { records, now } = useView();
+  const tasks = useDevice(({ records }) => records.tasks);
   const [ticked, setTicked] = useState<CareRoutine[]>([]);
-  const today = dateAt(now, zoneOf(records, pet.householdId));
+  const { today } = useHouseholdDay(pet);
   const routines = routinesFor(pet);
-  const titles = Object.values(records.tasks)
+  const titles = Object.values(tasks)
     .filter(({ petId, deletedAt, endDate }) => petId === pet.id && !deletedAt && (!endDate || endDate >= today))
     .map(({ title }) => title.toLowerCase());
   const isAdded = ({ title }: Routine): boolean => titles.includes(title.toLowerCase());
@@ -64,7 +63,6 @@ export function RoutinePicker({ pet }: { pet: Pet }): ReactNode {
       await engine.submit({ name: 'createTask', id, body: { ...taskOfRoutine(routine, today), id, petId: pet.id } });
     }
     goBack();
-    if (chosen.length > 0) showToast({ message: `Added ${plural(chosen.length, 'task')} for ${pet.name}` });
   }
 
   function group({ title, repeats }: (typeof GROUPS)[number]): ReactNode {
@@ -75,7 +73,7 @@ export function RoutinePicker({ pet }: { pet: Pet }): ReactNode {
     if (members.length === 0) return null;
     return (
       <Column key={title} gap="xs">
-        <Row wrap style={{ justifyContent: 'space-between' }}>
+        <Row wrap style={{ justifyContent: 'space-between', minHeight: size.target }}>
           <Text look="heading">{title}</Text>
           {open.length > 1 && (
             <Button
