@@ -23,7 +23,7 @@ export const doseRow = (page, time = '08:00', title = 'Tablet', pet = 'Biscuit')
   page.getByRole('group', { name: `${pet}: ${title}${time ? `, ${time}` : ''}`, exact: true });
 
 /** `action` is Taken, Snooze, Skip or, for the round mark, "Mark as given". */
-export const tap = (row, action) => row.getByRole('button', { name: `${action}: ` }).click();
+export const tap = (row, action) => row.getByRole('button', { name: new RegExp(`^${action}: `) }).click();
 
 export const openDose = (row) => row.getByRole('button', { name: /Biscuit(?!:)/ }).click();
 
