@@ -32,7 +32,7 @@ test("an appointment is made in the household's zone, shown on Today, moved and 
   await field(page, 'Notes').fill('Bring the card');
   await expect(text(page, 'Times are in UTC.')).toBeVisible();
   await expect(
-    text(page, '24 hours before: Fri 8 Mar at 14:30 (15:30 here) 2 hours before: Sat 9 Mar at 12:30 (13:30 here)'),
+    text(page, '24 h before: Fri 8 Mar at 14:30 (15:30 here) 2 h before: Sat 9 Mar at 12:30 (13:30 here)'),
   ).toBeVisible();
   await inspect(page, 'form');
   await button(page, 'Save').click();
@@ -48,7 +48,7 @@ test("an appointment is made in the household's zone, shown on Today, moved and 
   await button(page, 'Edit').click();
   await ann.patch(`/appointments/${(await saved()).appointments[0].id}`, { notes: 'Changed meanwhile' });
   await field(page, 'Date').fill('2030-03-06');
-  await expect(text(page, '24 hours before: already past 2 hours before: today at 12:30 (13:30 here)')).toBeVisible();
+  await expect(text(page, '24 h before: already past 2 h before: today at 12:30 (13:30 here)')).toBeVisible();
   await button(page, 'Save').click();
   await expect
     .poll(saved)

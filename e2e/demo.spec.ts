@@ -31,6 +31,7 @@ test('the demo signs in a sample person, and then a fresh account', async ({ pro
     await goBack(page);
 
     await openTab(page, 'Settings');
+    await button(page, /Demo account/).click();
     await button(page, 'Sign out').click();
     await button(page, 'Start with a fresh account').click();
     await expect(text(page, /^Welcome, Guest/)).toBeVisible();

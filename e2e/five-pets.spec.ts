@@ -70,8 +70,7 @@ test('five kinds of animal live a day in one household', async ({ server, signIn
   const household = await ann.post('/households', { name: 'Home', timeZone: 'UTC' });
   const ben = await invite(ann, household, await server.signIn('Ben'));
   const saved = () => ann.get('/sync');
-  // With alerts allowed, each would open over the screen as its time came.
-  const page = await signIn(ann, { permissions: [] });
+  const page = await signIn(ann);
 
   await test.step('setting up', async () => {
     for (const pet of PETS) {
@@ -87,6 +86,9 @@ test('five kinds of animal live a day in one household', async ({ server, signIn
 
   await test.step('the morning round', async () => {
     await setTime('08:02');
+    const reminder = page.getByRole('alertdialog');
+    await button(reminder, 'Open Today').click();
+    await page.addLocatorHandler(reminder, () => button(reminder, 'Dismiss reminder').click());
     await inspect(page, 'morning');
     for (const [pet, title, time, action, outcome] of [
       ['Biscuit', 'Walk', '08:00', 'Taken', 'Given'],
@@ -105,7 +107,7 @@ test('five kinds of animal live a day in one household', async ({ server, signIn
   });
 
   await test.step("the cat's insulin is given once", async () => {
-    const other = await signIn(ben, { permissions: [] });
+    const other = await signIn(ben);
     await choose(other, 'Miso');
     await tap(doseRow(other, '08:00', 'Insulin', 'Miso'), 'Taken');
     await choose(page, 'Miso');

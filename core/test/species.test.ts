@@ -186,3 +186,14 @@ test.each([
   expect(core.wordsFor(home.records.tasks[taskId]).button).toBe(button);
   expect(() => home.act('takeDose', dose)).toThrow(refusal);
 });
+
+test("at each time Today lists medicines first, and then each pet's care together", () => {
+  const home = createHome();
+  const petId = home.run('createPet', randomUUID(), { householdId: home.householdId, name: 'Miso' });
+  const chore = { type: 'other', medicationId: null };
+  home.addTask({ ...chore, title: 'Brush', petId });
+  home.addTask({ ...chore, title: 'Water' });
+  home.addTask({ title: 'Insulin', medicationId: null, petId });
+  home.addTask({ ...chore, title: 'Lights', times: ['07:00'] });
+  expect(home.today().scheduled.map(({ dose }) => dose.title)).toEqual(['Lights', 'Insulin', 'Water', 'Brush']);
+});

@@ -15,7 +15,7 @@ import { settlingAction } from '../doses/actions';
 import type { DoseRecord } from '../records/dose';
 import type { Pet } from '../records/pet';
 import { doseList, zoneOf, type Records } from '../records/records';
-import type { Task } from '../records/task';
+import { isMedicine, type Task } from '../records/task';
 import { phasesOf } from '../schedule/phases';
 import { MISSED_AFTER, plannedDosesFrom, plannedDosesOn } from '../schedule/planned-doses';
 import { dateOfDay, toIso } from '../time/calendar';
@@ -90,6 +90,16 @@ function givenLate(index: GivingIndex, task: Task, today: number, zone: string):
   return found;
 }
 
+const compare = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
+
+/** At each time the medicines come first, so that chores can't bury them, and then each pet's care together. */
+const inRoundOrder = (a: DoseRow, b: DoseRow): number =>
+  byScheduledTime(a.dose, b.dose) ||
+  Number(isMedicine(b.task)) - Number(isMedicine(a.task)) ||
+  compare(a.pet.name, b.pet.name) ||
+  compare(a.dose.title, b.dose.title) ||
+  compare(a.dose.id, b.dose.id);
+
 export function buildDay(records: Records, dayOffset: number, now: number): DayView {
   const doses = new Map<string, Dose>();
   const overdue: Dose[] = [];
@@ -125,9 +135,9 @@ export function buildDay(records: Records, dayOffset: number, now: number): DayV
 
   const rowsOf = (list: Dose[]): DoseRow[] =>
     list
-      .sort((a, b) => byScheduledTime(a, b) || (a.title + a.id < b.title + b.id ? -1 : 1))
       .map((dose) => doseRow(records, dose, now, index))
-      .filter(({ pet }) => !pet.archived);
+      .filter(({ pet }) => !pet.archived)
+      .sort(inRoundOrder);
   const view: DayView = { overdue: rowsOf(overdue), carriedOver: [], scheduled: [], asNeeded: rowsOf(asNeeded) };
   for (const row of rowsOf([...doses.values()])) {
     const date = dateOfDay(dayAt(now, zoneOf(records, row.dose.householdId)) + dayOffset);

@@ -5,7 +5,7 @@ import { useView } from '@/components/shell/use-device';
 import { Banner } from '@/components/ui/banner';
 import { timeInBothZones } from './appointment-row';
 
-const TITLES = ['No alerts to come', 'One alert to come, for everyone', 'Two alerts, for everyone'];
+const TITLES = ['No alerts left', 'One alert left', 'Everyone gets two alerts'];
 
 export function AlertTimes({ startsAt, householdId }: { startsAt: number; householdId: string }): ReactNode {
   const { records, now } = useView();
@@ -23,7 +23,7 @@ export function AlertTimes({ startsAt, householdId }: { startsAt: number; househ
   const alerts = APPOINTMENT_ALERT_HOURS.map((hours) => ({ hours, at: startsAt - hours * HOUR }));
   const lines = alerts.map(({ hours, at }) => {
     const when = `${describeDay(dateAt(at, zone), dateAt(now, zone))} at ${timeInBothZones(at, zone)}`;
-    return `${hours} hours before: ${at > now ? when : 'already past'}`;
+    return `${hours} h before: ${at > now ? when : 'already past'}`;
   });
   const left = alerts.filter(({ at }) => at > now).length;
   return (

@@ -73,15 +73,15 @@ export function AppointmentDetail({ appointment, pet }: { appointment: Appointme
 
   return (
     <Screen title={label}>
-      <Row gap="lg">
-        <Badge name={icon} size={64} tone={tone} />
-        <Column gap="none" grow>
-          <Text look="label" colour={tone}>
+      <Column gap="sm">
+        <Row>
+          <Badge name={icon} tone={tone} />
+          <Text look="strong" colour={tone} style={{ flex: 1 }}>
             {describeDistance(daysUntil(records, appointment, now))}
           </Text>
-          <Text look="title">{appointment.title}</Text>
-        </Column>
-      </Row>
+        </Row>
+        <Text look="title">{appointment.title}</Text>
+      </Column>
       <Card>
         <Fact
           name="When"

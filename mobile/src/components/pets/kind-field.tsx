@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { corner, pressedLook, space } from '@/theme';
 
 const FIRST_OFFERED = KINDS.slice(0, 3);
+const LONGEST_ON_ONE_LINE = 10;
 
 interface TileProps {
   icon: IconName;
@@ -37,7 +38,7 @@ function Tile({ icon, label, isChosen, onPress }: TileProps): ReactNode {
     >
       <Icon name={icon} size={28} colour={colour} />
       <Text look="label" colour={colour} style={styles.label}>
-        {label}
+        {label.length > LONGEST_ON_ONE_LINE ? label.replace(' ', '\n') : label}
       </Text>
     </Pressable>
   );
@@ -126,6 +127,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     flexGrow: 1,
     alignItems: 'center',
+    justifyContent: 'center',
     gap: space.xs,
     paddingHorizontal: space.xs,
     paddingVertical: space.md,

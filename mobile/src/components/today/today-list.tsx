@@ -1,4 +1,4 @@
-import { addDays, buildDay, dateAt, may, timeAt, type Pet } from '@pet-care/core';
+import { addDays, appointmentsForDay, buildDay, dateAt, may, timeAt, type Pet } from '@pet-care/core';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AlarmBanner } from '@/components/alarms/alarm-banners';
@@ -27,16 +27,17 @@ import { TodayRow } from './today-row';
 const DRAWN_AHEAD = 1000;
 
 function NothingScheduled({ pet, dayOffset }: { pet?: Pet; dayOffset: number }): ReactNode {
-  const { records, userId } = useView();
+  const { records, now, userId } = useView();
   if (!pet) return <NoPets />;
   const canAdd = may(records, pet.householdId, userId, 'manage');
+  const hasAppointments = appointmentsForDay(records, dayOffset, now).near.length > 0;
   const message = canAdd
     ? `Add a care task for ${pet.name}, and it will show here when it is due.`
     : 'Care tasks show here on the days that they are due.';
   return (
     <EmptyState
       icon="sunrise"
-      title={`Nothing scheduled ${['yesterday', 'today', 'tomorrow'][dayOffset + 1]}`}
+      title={`${hasAppointments ? 'No care tasks' : 'Nothing scheduled'} ${['yesterday', 'today', 'tomorrow'][dayOffset + 1]}`}
       message={message}
     >
       {canAdd && <TaskStarters pet={pet} />}
