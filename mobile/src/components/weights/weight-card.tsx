@@ -61,7 +61,7 @@ export function WeightCard({ weights, unit, range, onUnit, onRange }: Props): Re
           <Caption>since {dayOf(previous)}</Caption>
         </Row>
       )}
-      <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View testID="chart room" style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         {chart ? (
           width > 0 && <WeightDrawing chart={chart} width={width} height={PLOT_HEIGHT} />
         ) : (

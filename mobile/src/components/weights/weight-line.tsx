@@ -34,6 +34,8 @@ export function WeightLine({ chart, width, height }: { chart: WeightChart; width
         // The library closes the shaded area as if the points were evenly spaced, so it is told the average.
         spacing={((points.at(-1)!.x - points[0]!.x) * timeWidth) / (points.length - 1) || 1}
         disableScroll
+        // Otherwise its timers run for seconds, though nothing is animated.
+        animationDuration={0}
         maxValue={SCALE}
         noOfSections={weightLabels.length - 1}
         yAxisLabelTexts={weightLabels}
