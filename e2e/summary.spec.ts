@@ -13,14 +13,15 @@ async function exportFrom(page) {
     window.printed = new Promise((resolve) => {
       const watch = ({ target: { contentWindow: frame } }) => {
         if (!frame) return;
-        frame.addEventListener('beforeprint', () => {
+        const noteContents = () => {
           const { documentElement, body } = frame.document;
           resolve({
             html: `<!doctype html>${documentElement.outerHTML}`,
             fileName: document.title,
             margin: frame.getComputedStyle(body).margin,
           });
-        });
+        };
+        frame.addEventListener('beforeprint', noteContents);
       };
       document.addEventListener('load', watch, true);
     });
@@ -51,6 +52,7 @@ test('a pet with no records gets all five sections and the disclaimer, on one pa
   const { html, ...frame } = await exportFrom(page);
   // The margin shows that the server's content security policy lets the document's styles through.
   expect(frame).toEqual({ fileName: `Biscuit health summary ${TODAY}`, margin: '0px' });
+  await expect(page).toHaveTitle('Pet Care Reminder');
   const pages = await printPages(page, html);
   expect(pages).toHaveLength(1);
   expect(pages[0].join(' ')).toContain(`${DISCLAIMER} ${SECTIONS.map((title) => `${title} None recorded.`).join(' ')}`);

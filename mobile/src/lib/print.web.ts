@@ -12,7 +12,8 @@ export const exportPdf: typeof phone.exportPdf = async ({ name, html }) => {
   made.sandbox.add('allow-same-origin', 'allow-modals');
   made.style.cssText = 'position: fixed; top: 0; left: -1000px; width: 800px; height: 600px; border: 0';
   await new Promise((resolve) => {
-    made.addEventListener('load', resolve);
+    // Within the load event itself, a browser puts the printing off.
+    made.addEventListener('load', () => setTimeout(resolve));
     document.body.append(made);
   });
 

@@ -27,7 +27,7 @@ import {
 import { markup, table, typed, type Content } from './markup';
 import { STYLES, chartPicture } from './paper';
 
-const WEIGHTS_LISTED = 10;
+const WEIGHTS_LISTED = 8;
 const NAME_LENGTH = 40;
 
 interface Subject {
