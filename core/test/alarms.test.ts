@@ -1,5 +1,14 @@
-import { expect, test } from 'vitest';
-import { DAY, timeAt } from '../src';
+import { randomUUID } from 'node:crypto';
+import { describe, expect, test } from 'vitest';
+import {
+  DAY,
+  affectsAlarms,
+  preferencesSchema,
+  timeAt,
+  withAlarmChoice,
+  withDistinctHashes,
+  withRecords,
+} from '../src';
 import { at, createHome } from './home';
 
 const TODAY_ONLY = { endDate: '2027-01-04' };
@@ -58,7 +67,8 @@ test('doses due together alert apart and nag together, naming only those still o
 
 test('in a shared household an alert says what the phone knew, and when', () => {
   const home = createHome({ shared: true, now: '07:42' });
-  home.addTask(TODAY_ONLY);
+  home.addTask({ ...TODAY_ONLY, times: ['08:00', '20:00'] });
+  expect(home.alarms().at(-1).body).toContain('when this phone last checked, over 2 h ago.');
   expect(home.alarms()[0]).toMatchObject({
     isShared: true,
     body: expect.stringContaining('when this phone last checked at 07:42'),
@@ -109,4 +119,116 @@ test('a snooze rings even if the dose becomes missed first', () => {
   home.act('snoozeDose', dose, { minutes: 60 });
   home.goTo('20:10');
   expect(times(home.alarms())).toEqual(['20:30']);
+});
+
+describe('appointments', () => {
+  const book = (home, startsAt, fields = {}) =>
+    home.run('createAppointment', randomUUID(), { petId: home.petId, type: 'vet', title: 'Vet', startsAt, ...fields });
+  const forAppointments = (alarms) => alarms.filter(({ kind }) => kind === 'appointment');
+
+  test('alerts are elapsed hours before, across a clock change, and show both times away from home', () => {
+    const home = createHome({ timeZone: 'Europe/Berlin', now: '2027-03-20T00:00Z' });
+    book(home, '2027-03-28T08:00:00Z');
+    expect(home.alarms({ deviceZone: 'Europe/London' })).toMatchObject([
+      { at: at('2027-03-27T08:00Z'), title: 'Biscuit: Vet', body: 'Tomorrow, Sun 28 Mar at 10:00 (09:00 here)' },
+      { at: at('2027-03-28T06:00Z'), body: 'Today, Sun 28 Mar at 10:00 (09:00 here)' },
+    ]);
+  });
+
+  test('the next five come before every dose, however far off, and a notice comes before the sixth', () => {
+    const home = createHome();
+    for (let day = 1; day <= 6; day++) book(home, `2027-06-0${day}T10:00:00Z`);
+    expect(home.alarms({ budget: 11 }).at(-1)).toMatchObject({ kind: 'cover', at: at('2027-06-05T09:30Z') });
+    home.addTask({ times: ['08:00', '20:00'] });
+    expect(forAppointments(home.alarms({ budget: 11 }))).toHaveLength(10);
+    expect(forAppointments(home.alarms({ budget: 300 }))).toHaveLength(12);
+  });
+
+  test('a muted pet keeps them, and a removed pet loses them', () => {
+    const home = createHome();
+    book(home, '2027-01-09T10:00:00Z');
+    expect(home.alarms({ choices: { [home.petId]: { muted: true } } })).toHaveLength(2);
+    home.run('editPet', home.petId, { archived: true });
+    expect(home.alarms()).toEqual([]);
+  });
+
+  test('long notes show that they are cut, and never inside a character', () => {
+    const home = createHome();
+    book(home, '2027-01-09T10:00:00Z', { notes: `a${'🐾'.repeat(400)}` });
+    expect(home.alarms()[0].body).toMatch(/🐾… \(more in the app\)$/u);
+  });
+});
+
+describe("this device's choices", () => {
+  test("a task's own setting beats its pet's, and it follows the pet again once they agree", () => {
+    const home = createHome();
+    const [pill] = ['Pill', 'Drops'].map((title) => home.addTask({ ...TODAY_ONLY, title }));
+    const task = home.records.tasks[pill];
+    const ringing = (choices) => [...new Set(home.alarms({ choices }).flatMap(({ doseIds }) => doseIds))].length;
+
+    const petMuted = withAlarmChoice({}, { id: home.petId }, { muted: true });
+    const pillUnmuted = withAlarmChoice(petMuted, task, { muted: false });
+    expect([{}, petMuted, pillUnmuted].map(ringing)).toEqual([2, 0, 1]);
+    expect(withAlarmChoice(pillUnmuted, task, { muted: true })).toEqual(petMuted);
+  });
+
+  test('neither a snooze nor an undo overrides a mute', () => {
+    const home = createHome();
+    const task = home.addTask(TODAY_ONLY);
+    const [dose] = home.doses(task, '2027-01-04');
+    home.goTo('08:01');
+    home.act('snoozeDose', dose, { minutes: 10 });
+    home.act('undoDoseAction', dose, { actionId: home.act('takeDose', dose) });
+    expect(home.alarms()).not.toEqual([]);
+    expect(home.alarms({ choices: { [task]: { muted: true } } })).toEqual([]);
+  });
+
+  test.each([
+    [true, false, 1],
+    [false, true, 13],
+  ])('a task with persistent %s and nag %s here rings %d times', (persistent, nag, count) => {
+    const home = createHome();
+    const task = home.addTask({ ...TODAY_ONLY, persistent });
+    expect(home.alarms({ choices: { [task]: { nag } } })).toHaveLength(count);
+  });
+
+  test('preferences saved before there were alarm choices still open', () => {
+    expect(preferencesSchema.parse({ weightUnit: 'lb' })).toEqual({
+      weightUnit: 'lb',
+      alarms: {},
+      stayConnected: null,
+    });
+  });
+});
+
+test("an expired household's alerts go on, and say that doses aren't being shared", () => {
+  const home = createHome({ shared: true });
+  home.addTask(TODAY_ONLY);
+  const expired = { id: home.householdId, status: 'expired', trialEndsAt: '2027-01-01T00:00:00.000Z', expiresAt: null };
+  home.records = withRecords(home.records, { entitlements: [expired] });
+  const bodies = home.alarms().map(({ body }) => body);
+  expect(bodies.filter((body) => body.includes("aren't being shared") && !body.includes('last checked'))).toHaveLength(
+    13,
+  );
+});
+
+test('a weight changes no alarm, and a task, a dose or a member does', () => {
+  const home = createHome();
+  const affects = (change) => {
+    const before = home.records;
+    change();
+    // As after a sync, which sends these anew.
+    const { households, memberships } = structuredClone(home.records);
+    return affectsAlarms(before, { ...home.records, households, memberships });
+  };
+  const weight = { petId: home.petId, grams: 9000, measuredAt: '2027-01-03T10:00:00Z' };
+  const member = { ...Object.values(home.records.memberships)[0], id: 'other', userId: 'ben' };
+  expect(affects(() => home.run('createWeight', randomUUID(), weight))).toBe(false);
+  expect(affects(() => home.act('takeDose', home.doses(home.addTask(), '2027-01-04')[0]))).toBe(true);
+  expect(affects(() => (home.records = withRecords(home.records, { memberships: [member] })))).toBe(true);
+});
+
+test('ids that Android would take for one another are told apart', () => {
+  const ids = withDistinctHashes([{ id: 'AaAa' }, { id: 'BBBB' }, { id: 'other' }], ['AaBB']).map(({ id }) => id);
+  expect(ids).toEqual(['AaAa+', 'BBBB++', 'other']);
 });

@@ -4,9 +4,9 @@ import { describeCaution, describeLastGiven, doseAmountInWords, doseHeading } fr
 import { isExpired, isShared, zoneOf, type Records } from '../records/records';
 import { wordsFor } from '../records/task';
 import { remembered } from '../remembered';
-import { DAY } from '../time/calendar';
-import { describeDay, describeMoment, listInWords } from '../time/wording';
-import { dateAt, timeAt } from '../time/zones';
+import { DAY, HOUR } from '../time/calendar';
+import { describeMoment, listInWords } from '../time/wording';
+import { timeAt } from '../time/zones';
 import type { Alarm } from './alarm';
 import type { Selection, Slot } from './budget';
 import type { RingingDose } from './rings';
@@ -49,11 +49,11 @@ function whatWasKnown({ records, knownAt, deviceZone }: Knowledge, slot: Slot, s
   }
   if (!shared) return null;
   if (knownAt === null) return 'Not recorded on this phone. Check with the others.';
+  // An exact time in distant alerts would have every sync rewrite them all.
+  const age = at - knownAt;
   const when =
-    at - knownAt < DAY
-      ? describeMoment(knownAt, deviceZone, at)
-      : `(${describeDay(dateAt(knownAt, deviceZone), dateAt(at, deviceZone))})`;
-  return `Not recorded when this phone last checked ${when}.`;
+    age <= 2 * HOUR ? ` ${describeMoment(knownAt, deviceZone, at)}` : `, over ${age > DAY ? 'a day' : '2 h'} ago`;
+  return `Not recorded when this phone last checked${when}.`;
 }
 
 function linesForOne(

@@ -5,17 +5,15 @@ import { ringing, stopRinging } from './ringing';
 
 /** Long timers stop while a computer sleeps, so the clock is read this often instead. */
 const CHECK_INTERVAL = 1000;
-const FINDINGS = { granted: 'passed', default: 'unasked', denied: 'failed' } as const;
+const FINDINGS = { granted: 'passed', prompt: 'unasked', denied: 'failed' } as const;
 
 const waiting = new Map<string, Alarm & { signature: string }>();
 const notifications = new Map<string, Notification>();
 const players = new Map<string, HTMLAudioElement>();
 let handler: (event: AlarmEvent) => Promise<void> = async () => undefined;
 
-const permission = (): NotificationPermission => globalThis.Notification?.permission ?? 'denied';
-
 function notify({ id, title, body, appointmentId }: Message & Pick<Alarm, 'appointmentId'>): void {
-  if (permission() !== 'granted') return;
+  if (globalThis.Notification?.permission !== 'granted') return;
   try {
     const notification = new Notification(title, { body, tag: id, requireInteraction: true });
     notification.onclick = () => {
@@ -57,7 +55,12 @@ function ringWhatIsDue(): void {
 
 export const alarms: AlarmSystem = {
   budget: 300,
-  inspect: async () => ({ permission: FINDINGS[permission()] }),
+  // Reading `Notification.permission` would hold up the first screen. A browser with no notifications rejects.
+  inspect: () =>
+    navigator.permissions.query({ name: 'notifications' }).then(
+      ({ state }) => ({ permission: FINDINGS[state] }),
+      () => ({ permission: 'failed' }),
+    ),
   fix: async () => void (await globalThis.Notification?.requestPermission()),
   scheduled: async () => [...waiting.values()],
   displayed: async () => ringing.getState().alarms.map((alarm) => ({ ...alarm, signature: '' })),

@@ -31,7 +31,7 @@ async function setClock(instant) {
 
 /** Somebody using the server from a device other than the simulated phone. */
 function elsewhere(person) {
-  const verb = (name) => (route, body) => server.call('request', person.token, name, route, body ?? undefined);
+  const verb = (name) => (route, body) => server.call('request', person.token, name, route, body);
   return {
     ...person,
     get: (route) => server.call('request', person.token, 'get', route),

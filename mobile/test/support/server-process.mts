@@ -9,7 +9,7 @@ const calls = {
   setClock: server.setClock,
   idToken: ({ name, subject }) => server.idToken(name, { sub: subject }),
   setUpHousehold: (options) => setUpHousehold(server, options),
-  request: (token, verb, ...rest) => clientFor(server.url, token)[verb](...rest),
+  request: (token, verb, route, body) => clientFor(server.url, token)[verb](route, body ?? undefined),
   tokenRequests: () => tokenRequests,
 
   /** Whoever goes through Google's page next is this person. */

@@ -134,12 +134,12 @@ export function createNotifications(platform, settings, host) {
     reportsDeliveryInBackground: rules.reportsDeliveryInBackground,
     nativeModule: (app) => ({ ...rules.constants, ...app.expose(methods), addListener() {}, removeListeners() {} }),
 
-    /** Returns the notification, unless it was dropped. */
-    fireNext() {
-      const [{ notification, trigger }] = armed();
-      pending.delete(notification.id);
-      if (rules.isExact?.(trigger)) exemptUntil = Date.now() + SERVICE_EXEMPTION;
-      return show(notification) ? notification : undefined;
+    /** Fires all that is due, before the app can do anything about it. Returns the notifications that showed. */
+    fireDue() {
+      const due = armed().filter(({ firesAt }) => firesAt <= Date.now());
+      for (const { notification } of due) pending.delete(notification.id);
+      if (due.some(({ trigger }) => rules.isExact?.(trigger))) exemptUntil = Date.now() + SERVICE_EXEMPTION;
+      return due.map(({ notification }) => notification).filter(show);
     },
 
     /** Presses a button of the newest alert that has it, which also dismisses that alert. */

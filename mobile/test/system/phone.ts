@@ -109,11 +109,9 @@ export function createPhone({ timeZone, setClock, settings: chosen }) {
     const before = notifications.rung.length;
     for (let next; (next = notifications.armedTimes()[0]) <= instant;) {
       await setClock(Math.max(next, Date.now()));
-      // All that is due fires before the app can do anything about it.
-      const delivered = [];
-      while (notifications.armedTimes()[0] <= Date.now()) delivered.push(notifications.fireNext());
+      const delivered = notifications.fireDue();
       if (!isInFront() && !notifications.reportsDeliveryInBackground) continue;
-      for (const notification of delivered.filter(Boolean)) {
+      for (const notification of delivered) {
         await report({ type: EVENT_TYPES.delivered, detail: { notification } });
       }
     }
