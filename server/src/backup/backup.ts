@@ -4,11 +4,10 @@ import { existsSync, mkdirSync, mkdtempSync, renameSync, rmSync, writeFileSync }
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { DEFAULT_MIGRATION_LOCK_TABLE, DEFAULT_MIGRATION_TABLE } from 'kysely';
-import { mediaFile } from '../media/disk';
+import { mediaFile, syncFolder } from '../media/disk';
 import { SetupError, type StorageSettings } from '../settings';
 import { requireDatabase, run, withConnection, type Connection } from './connection';
 import {
-  flushFolder,
   manifestIn,
   mediaIn,
   mediaListIn,
@@ -98,9 +97,9 @@ async function fillDraft(connection: Connection, dataDir: string, draft: string)
 
     const tables = await copyTables(connection, draft);
     const manifest: Manifest = { format: 1, madeAt, ...identity, tables, media: checksum };
-    for (const folder of [mediaIn(draft), tablesIn(draft)]) flushFolder(folder);
+    for (const folder of [mediaIn(draft), tablesIn(draft)]) await syncFolder(folder);
     writeFileSync(manifestIn(draft), `${JSON.stringify(manifest, null, 2)}\n`, { flush: true });
-    flushFolder(draft);
+    await syncFolder(draft);
     return { households: Number(households), files, lostFiles: missing };
   }
 }
@@ -115,7 +114,7 @@ export async function backUp(settings: StorageSettings, folder: string): Promise
   try {
     const result = await withConnection(settings, (connection) => fillDraft(connection, settings.dataDir, draft));
     renameSync(draft, target);
-    flushFolder(path.dirname(target));
+    await syncFolder(path.dirname(target));
     return result;
   } finally {
     rmSync(draft, { recursive: true, force: true });

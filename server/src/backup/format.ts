@@ -4,7 +4,7 @@
 //   media.jsonl           each stored file's name and checksum
 //   media/<name>          the files, as they are stored
 import { createHash } from 'node:crypto';
-import { closeSync, createReadStream, createWriteStream, existsSync, fsyncSync, openSync, readFileSync } from 'node:fs';
+import { createReadStream, createWriteStream, existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream/promises';
@@ -75,14 +75,4 @@ export async function* readList<Row>(file: string, checksum: string): AsyncGener
   for await (const line of lines()) hash.update(line);
   if (hash.digest('hex') !== checksum) throw damaged(file);
   for await (const line of lines()) yield JSON.parse(line) as Row;
-}
-
-/** A new or renamed file survives a power cut only once its folder is on the disk too. */
-export function flushFolder(folder: string): void {
-  const descriptor = openSync(folder, 'r');
-  try {
-    fsyncSync(descriptor);
-  } finally {
-    closeSync(descriptor);
-  }
 }

@@ -5,12 +5,11 @@ import { CamelCasePlugin, Migrator, sql } from 'kysely';
 import { createCipher } from '../database/cipher';
 import { findKey, keyFile } from '../database/key';
 import { MIGRATIONS } from '../database/migrations';
-import { mediaFile, mediaFolder } from '../media/disk';
+import { mediaFile, mediaFolder, syncFolder } from '../media/disk';
 import { SetupError, type StorageSettings } from '../settings';
 import { run, withConnection, type AnyTables, type Row } from './connection';
 import {
   damaged,
-  flushFolder,
   mediaIn,
   mediaListIn,
   readList,
@@ -68,7 +67,7 @@ async function addMedia(folder: string, { media }: Manifest, dataDir: string): P
     renameSync(`${file}.part`, file);
     names.add(name);
   }
-  [mediaFolder(dataDir), dataDir].forEach(flushFolder);
+  await Promise.all([mediaFolder(dataDir), dataDir].map(syncFolder));
   return names;
 }
 

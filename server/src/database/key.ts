@@ -3,6 +3,7 @@ import { randomBytes } from 'node:crypto';
 import { existsSync, linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import type { Kysely } from 'kysely';
+import { syncFolder } from '../media/disk';
 import { SHORTEST_KEY, SetupError, type StorageSettings } from '../settings';
 import { createCipher, type Cipher } from './cipher';
 import { readMeta, settleMeta } from './meta';
@@ -37,6 +38,7 @@ export async function loadCipher(db: Kysely<Tables>, settings: StorageSettings):
       );
     }
     makeKeyFile(file);
+    await syncFolder(settings.dataDir);
   }
   const key = findKey(settings)!;
   if (key.length < SHORTEST_KEY)
