@@ -175,6 +175,28 @@ test('signing out takes the files from the browser', async ({ server, signIn }) 
   await expect.poll(() => filesInBrowser(page)).toBe(1);
   await goBack(page);
   await openTab(page, 'Settings');
+  await button(page, /Ann@example.com/).click();
   await button(page, 'Sign out').click();
   await expect.poll(() => filesInBrowser(page)).toBe(0);
+});
+
+test('a document is added, opened and zoomed by keyboard alone', async ({ server, signIn }) => {
+  const { ann } = await setUpHousehold(server);
+  const page = await signIn(ann);
+  await openDocuments(page);
+  async function tabToAndPress(control) {
+    await control.waitFor();
+    const isFocused = () => control.evaluate((element) => element === document.activeElement);
+    for (let presses = 0; presses < 20 && !(await isFocused()); presses++) await page.keyboard.press('Tab');
+    await expect(control).toBeFocused();
+    await page.keyboard.press('Enter');
+  }
+  const chooser = page.waitForEvent('filechooser');
+  await tabToAndPress(button(page, 'Choose a file'));
+  await (await chooser).setFiles({ name: 'Blood.pdf', mimeType: 'application/pdf', buffer: pdfFile() });
+  await tabToAndPress(button(page, 'Save'));
+  await tabToAndPress(documentRow(page, 'Blood'));
+  await expectPage(page, 'Page 1 of 1. Blood panel');
+  await tabToAndPress(button(page, 'Zoom in'));
+  await expect(text(page, '200%')).toBeVisible();
 });
