@@ -21,7 +21,8 @@ test("the QR code's link survives a sign-in, and asks before it joins", async ({
   const owner = await signIn(ann, { colorScheme: 'dark', permissions: ['clipboard-read', 'clipboard-write'] });
   await openHousehold(owner);
   await choose(owner, 'Sitter');
-  await button(owner, 'Make an invite code').click();
+  await button(owner, 'Replace the code').click();
+  await expect(owner.getByText('Joins as a sitter.')).toBeVisible();
   const link = await readQrCode(owner);
   expect(link).toBe(`${server.url}/join?code=${await owner.getByTestId('invite-code').innerText()}`);
   await button(owner, 'Copy the invite').click();

@@ -10,7 +10,7 @@ async function endOfTrial({ server, signIn, setTime }) {
   await endTrial(server, home.ann, Date.parse(`${TODAY}T07:30Z`));
   const pages = await Promise.all([signIn(home.ann), signIn(home.ben)]);
   for (const page of pages) await expect(text(page, 'The trial ends at 07:30')).toBeVisible();
-  await setTime('08:00');
+  await setTime('07:40');
   for (const page of pages) {
     await page.reload();
     await expect(warning(page, "Doses aren't being shared")).toBeVisible();
@@ -53,8 +53,8 @@ test('check 12: Taken goes on after the trial, and is shared once the owner subs
   server.settings.freePurchases = true;
   const { owner, member } = await endOfTrial({ server, signIn, setTime });
   await tap(doseRow(member), 'Taken');
-  await expect(doseRow(member)).toContainText('Given by Ben at 08:00');
-  await setTime('09:00');
+  await expect(doseRow(member)).toContainText('Given by Ben at 07:40');
+  await setTime('07:55');
 
   await openTab(owner, 'Settings');
   await button(owner, /^Home/).click();
@@ -64,6 +64,6 @@ test('check 12: Taken goes on after the trial, and is shared once the owner subs
   await goBack(owner);
   await goBack(owner);
   await openTab(owner, 'Today');
-  await expect(doseRow(owner)).toContainText('Given by Ben at 08:00');
+  await expect(doseRow(owner)).toContainText('Given by Ben at 07:40');
   await expect(warning(member, "Doses aren't being shared")).toHaveCount(0);
 });
