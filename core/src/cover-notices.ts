@@ -25,7 +25,11 @@ export function coverNotices(records: Records, userId: string, now: number): Cov
     if (entitlement.status === 'expired') {
       const title = hasOthers ? "Doses aren't being shared" : "Doses aren't being synced";
       const advice = hasOthers ? 'Check with the others before you give a dose.' : 'Reminders go on.';
-      const body = `The ${noun} for ${name} has ended.${renewal} ${advice} What you record is sent after renewal.`;
+      // A device that signed in after the end has been sent nothing.
+      const effect = Object.values(records.pets).some((pet) => pet.householdId === householdId)
+        ? `${advice} What you record is sent after renewal.`
+        : 'Its pets and reminders reach this device only after renewal.';
+      const body = `The ${noun} for ${name} has ended.${renewal} ${effect}`;
       return [{ kind: 'cover_ended', id: `ended:${householdId}:${at}`, title, body, householdId }];
     }
     const left = Date.parse(at) - now;

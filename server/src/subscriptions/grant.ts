@@ -38,10 +38,7 @@ async function findAccount(services: Omit<Services, 'settings'>, name: string): 
 }
 
 /** `args` are an e-mail address or account id, and optionally the days from now. Resolves to the line to print. */
-export async function grantSubscription(
-  services: Omit<Services, 'settings'> & Partial<Services>,
-  args: string[],
-): Promise<string> {
+export async function grantSubscription(services: Omit<Services, 'settings'>, args: string[]): Promise<string> {
   const [account, length = String(SUBSCRIPTION_DAYS), ...rest] = args;
   if (!account || rest.length > 0) throw new SetupError('Usage: pet-care-reminder grant <e-mail or account id> [days]');
   const { data: days } = field.wholeNumber(0, MOST_DAYS).safeParse(length);

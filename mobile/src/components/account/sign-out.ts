@@ -1,4 +1,4 @@
-import { plural } from '@pet-care/core';
+import { isExpired, plural } from '@pet-care/core';
 import { ask } from '@/components/ui/question';
 import { forgetExportedPdf } from '@/lib/print';
 import { engine } from '@/state/current-engine';
@@ -13,15 +13,20 @@ export async function countUnsent(householdId?: string): Promise<number> {
   return count();
 }
 
-export async function signOut(): Promise<void> {
+/** What signing out would lose, if anything. */
+async function losses(): Promise<{ title: string; message: string } | undefined> {
   const unsent = await countUnsent();
-  const question = {
-    title: `${plural(unsent, 'change')} not sent yet`,
-    message: 'Signing out clears this device, so the others will never see what you recorded.',
-    confirm: 'Sign out anyway',
-    isDestructive: true,
-  };
-  if (unsent > 0 && !(await ask(question))) return;
+  const { records } = engine.store.getState();
+  const isHeld = Object.values(records.pets).some(({ householdId }) => isExpired(records, householdId));
+  const held = isHeld ? "This device won't get its records and reminders back until the subscription is renewed." : '';
+  if (unsent === 0) return isHeld ? { title: 'Sign out with no subscription?', message: held } : undefined;
+  const message = `Signing out clears this device, so the others will never see what you recorded. ${held}`.trim();
+  return { title: `${plural(unsent, 'change')} not sent yet`, message };
+}
+
+export async function signOut(): Promise<void> {
+  const warning = await losses();
+  if (warning && !(await ask({ ...warning, confirm: 'Sign out anyway', isDestructive: true }))) return;
   await engine.signOut();
   forgetExportedPdf();
 }

@@ -1,4 +1,4 @@
-import { capitalise, currentMembers, plural, type Household, type Membership } from '@pet-care/core';
+import { ROLES, capitalise, currentMembers, plural, type Household, type Membership } from '@pet-care/core';
 import type { ReactNode } from 'react';
 import { countUnsent } from '@/components/account/sign-out';
 import { useMay, useView } from '@/components/shell/use-device';
@@ -30,7 +30,9 @@ async function leave({ id, name }: Household, userId: string): Promise<void> {
 export function HouseholdDetail({ household }: { household: Household }): ReactNode {
   const { records, userId } = useView();
   const isOwner = useMay(household.id, 'manage');
-  const members = currentMembers(records, household.id);
+  const members = currentMembers(records, household.id).sort(
+    (a, b) => ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.displayName.localeCompare(b.displayName),
+  );
   const edit = isOwner && (
     <IconButton icon="pencil" label="Edit household" onPress={() => openHouseholdSheet(household)} />
   );
@@ -42,7 +44,6 @@ export function HouseholdDetail({ household }: { household: Household }): ReactN
             key={member.id}
             title={member.displayName + (member.userId === userId ? ' (you)' : '')}
             detail={capitalise(member.role)}
-            leading={<Badge name="user" />}
             trailing={
               isOwner &&
               member.userId !== userId && (

@@ -21,12 +21,14 @@ const ROLE_OPTIONS = [
 export function InviteCard({ household, memberCount }: { household: Household; memberCount: number }): ReactNode {
   const { records, now } = useView();
   const isCovered = useCovered(household.id);
-  const [role, setRole] = useState<Role>('member');
+  const [chosenRole, setRole] = useState<Role>();
   const queries = useQueryClient();
   // Removing a member ends the code, so it is read again when the count changes.
   const queryKey = ['invite', household.id, memberCount];
   const { data, isPending, error } = useQuery({ queryKey, queryFn: () => engine.online.currentInvite(household.id) });
   const invite = data && data.inviteExpiresAt > toIso(now) && !isExpired(records, household.id) ? data : undefined;
+  // Replacing a sitter's code must not quietly make a member's.
+  const role = chosenRole ?? data?.role ?? 'member';
 
   async function makeCode(): Promise<void> {
     if (!isCovered()) return;

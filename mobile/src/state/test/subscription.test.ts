@@ -45,11 +45,25 @@ test('members are told once 48 hours ahead and once at the end, with who can ren
 
   goTo('01:00');
   await reconnect(a, b);
-  expect(told(b)).toMatchObject([{ title: 'The trial ends on Wed 6 Jan at 01:00', body: expect.stringContaining('Ann can renew it.') }]);
+  expect(told(b)).toMatchObject([
+    { title: 'The trial ends on Wed 6 Jan at 01:00', body: expect.stringContaining('Ann can renew it.') },
+  ]);
   expect(told(a)).toMatchObject([{ body: expect.not.stringContaining('can renew') }]);
 
   server.setClock('2027-01-06T01:00Z');
   await reconnect(b);
-  expect(told(b).map(({ title }) => title).slice(1)).toEqual(["Doses aren't being shared"]);
+  expect(
+    told(b)
+      .map(({ title }) => title)
+      .slice(1),
+  ).toEqual(["Doses aren't being shared"]);
   expect(Object.keys(b.state().records.pets)).toHaveLength(1);
+});
+
+test('a device that signs in after the end says why it has no reminders', async () => {
+  const { server, ann, b } = await twoPeople();
+  await endTrial(server, ann);
+  await b.engine.signOut();
+  await b.signIn();
+  expect(b.notices()).toMatchObject([{ body: expect.stringContaining('reach this device only after renewal') }]);
 });
