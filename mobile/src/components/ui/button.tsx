@@ -14,6 +14,8 @@ const LOOKS = {
   link: { text: 'sky' },
 } satisfies Record<string, { text: Colour; ground?: Colour; edge?: Colour }>;
 
+const BUSY_LOOK = { text: 'muted', ground: 'mutedWash', edge: 'mutedWash' } as const;
+
 export type Action = () => unknown;
 
 /** Runs an action once at a time, and shows its failure. */
@@ -51,7 +53,7 @@ interface Props {
 export function Button({ label, onPress, look = 'main', icon, spokenAs, compact, grow }: Props): ReactNode {
   const palette = usePalette();
   const { press, isBusy } = usePress(onPress);
-  const { text, ground, edge }: { text: Colour; ground?: Colour; edge?: Colour } = LOOKS[look];
+  const { text, ground, edge }: { text: Colour; ground?: Colour; edge?: Colour } = isBusy ? BUSY_LOOK : LOOKS[look];
   return (
     <Pressable
       role="button"
@@ -63,7 +65,7 @@ export function Button({ label, onPress, look = 'main', icon, spokenAs, compact,
         compact && styles.compact,
         grow && styles.grow,
         { backgroundColor: ground && palette[ground], borderColor: edge ? palette[edge] : 'transparent' },
-        (pressed || isBusy) && pressedLook,
+        pressed && pressedLook,
       ]}
     >
       {icon && <Icon name={icon} size={18} colour={text} />}
