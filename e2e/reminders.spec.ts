@@ -88,7 +88,7 @@ test('an appointment alert opens its appointment, and the check-up rings a test'
   };
   const { id } = await home.ann.post('/appointments', visit);
   const ben = await signIn(home.ben);
-  await expect(doseRow(ben)).toBeVisible();
+  await expect(doseRow(ben, '20:00')).toBeVisible();
   await setTime('07:30');
   await expect(reminder(ben)).toContainText(/Biscuit: Booster.*Today, Wed 6 Mar at 09:30\sOak Vets/);
   await button(reminder(ben), 'Open appointment').click();

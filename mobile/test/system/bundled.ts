@@ -2,7 +2,9 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-const filesIn = (folder) => readdirSync(path.join(__dirname, '../..', folder));
+export const MOBILE = path.dirname(require.resolve('../../package.json'));
+
+const filesIn = (folder) => readdirSync(path.join(MOBILE, folder));
 
 export const SOUND_FILES = filesIn('public/sounds');
 export const DRAWABLE_FILES = filesIn('assets').filter((file) => file.endsWith('.xml'));

@@ -26,7 +26,7 @@ function AlarmRow({ subject, title, fullName, leading }: RowProps): ReactNode {
   const { muted, nag, sound } = useAlarmSetting(subject);
   const mute = usePress(() => engine.alarms.choose(subject, { muted: !muted }));
   const isTask = !!subject.petId;
-  const how = [!isTask && 'All tasks', soundName(sound), nag ? isTask && 'repeats' : 'rings once'];
+  const how = [`${soundName(sound)} sound`, nag ? isTask && 'repeats' : 'rings once'];
   const summary = muted ? 'Muted on this device' : how.filter(Boolean).join(' · ');
   return (
     <Row gap="none" style={styles.row}>

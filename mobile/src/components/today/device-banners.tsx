@@ -6,8 +6,6 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { engine } from '@/state/current-engine';
 
-export { AlarmBanner } from '@/components/alarms/alarm-banners';
-
 /** A held request answers at least every 25 s. */
 const STALE_AFTER = MINUTE;
 

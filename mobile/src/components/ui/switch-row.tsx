@@ -13,14 +13,22 @@ interface Props {
 }
 
 export function SwitchRow({ label, hint, value, onChange }: Props): ReactNode {
-  const { sky, outline } = usePalette();
+  const { sky, outline, card } = usePalette();
+  // Left alone, the web's thumb turns teal.
+  const webThumb = { activeThumbColor: card };
   return (
     <Row style={{ minHeight: size.target }}>
       <Column gap="none" grow>
         <Text look="strong">{label}</Text>
         <Caption>{hint}</Caption>
       </Column>
-      <Switch aria-label={label} value={value} onValueChange={onChange} trackColor={{ true: sky, false: outline }} />
+      <Switch
+        {...webThumb}
+        aria-label={label}
+        value={value}
+        onValueChange={onChange}
+        trackColor={{ true: sky, false: outline }}
+      />
     </Row>
   );
 }

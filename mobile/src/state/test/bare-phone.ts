@@ -6,6 +6,7 @@ import path from 'node:path';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import * as core from '@pet-care/core';
 import { buildSync } from 'esbuild';
+import { MOBILE } from '../../../test/system/bundled';
 import {
   EVENT_TYPES,
   NOTIFEE_EVENT,
@@ -24,7 +25,7 @@ const mapValues = (object, change) =>
 /** Gives a function that loads the adapter and notifee afresh, over a stand-in for React Native. */
 function compileAdapter(platform) {
   const [{ text }] = buildSync({
-    entryPoints: [path.join(__dirname, '../../lib/alarms.ts')],
+    entryPoints: [path.join(MOBILE, 'src/lib/alarms.ts')],
     bundle: true,
     write: false,
     format: 'cjs',

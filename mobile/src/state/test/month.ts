@@ -78,22 +78,28 @@ export async function liveAMonth(server, setClock, seed) {
   const freezePoint = () => (chance(0.1) ? between(0, 40) : undefined);
   const note = (hasEnded) => void (mishaps.freezes += !hasEnded);
 
-  async function give(dose) {
+  /** One person gives these doses: from each alert that is on the lock screen, and the rest in the app. */
+  async function give(round) {
     const phone = pick(phones.filter(isInHand));
     if (!phone) return;
-    if (
-      !phone.notifications
-        .showing()
-        .some(({ title, buttons }) => title.includes(dose.name) && buttons.includes('Taken'))
-    ) {
-      return phone.use((engine) => {
-        const shown = findDose(engine.store.getState().records, dose.id, Date.now());
-        return isOpen(shown) && engine.doses.take(shown);
-      });
+    const hasAlert = ({ name }) =>
+      phone.notifications.showing().some(({ title, buttons }) => title.includes(name) && buttons.includes('Taken'));
+    const inApp = [];
+    for (const dose of round) {
+      if (!hasAlert(dose)) inApp.push(dose);
+      else {
+        const snoozes = chance(0.05);
+        if (snoozes) plan(Date.now() + 11 * MINUTE, () => give([dose]));
+        note(await phone.tap(snoozes ? 'Snooze 10 min' : 'Taken', dose.name, freezePoint()));
+      }
     }
-    const snoozes = chance(0.05);
-    if (snoozes) plan(Date.now() + 11 * MINUTE, () => give(dose));
-    note(await phone.tap(snoozes ? 'Snooze 10 min' : 'Taken', dose.name, freezePoint()));
+    if (inApp.length === 0) return;
+    await phone.use(async (engine) => {
+      for (const { id } of inApp) {
+        const shown = findDose(engine.store.getState().records, id, Date.now());
+        if (isOpen(shown)) await engine.doses.take(shown);
+      }
+    });
   }
 
   function switchOff(phone, minutes, onStart) {
@@ -128,9 +134,12 @@ export async function liveAMonth(server, setClock, seed) {
     if (chance(0.4)) plan(Date.now() + between(1, 30) * HOUR, change);
   }
 
-  for (const dose of doses) {
-    plan(dose.at);
-    if (chance(0.98)) plan(dose.at + between(-8, 14) * MINUTE, () => give(dose));
+  for (const dueAt of new Set(doses.map(({ at }) => at))) {
+    plan(dueAt);
+    const round = doses.filter(({ at }) => at === dueAt && chance(0.985));
+    const split = chance(0.3) ? between(0, round.length) : 0;
+    for (const part of [round.slice(0, split), round.slice(split)])
+      plan(dueAt + between(-8, 14) * MINUTE, () => give(part));
   }
   for (let day = 0; day < DAYS; day++) {
     const someTime = () => START + day * DAY + between(1, 17 * 60) * MINUTE;
