@@ -52,6 +52,17 @@ describe('Taken', () => {
     expect(await stock()).toBe(9);
   });
 
+  test('offline, for a dose that the phone knows somebody else gave, it says so once', async () => {
+    const { phone, benGivesIt } = await lockedUntil('08:01');
+    await benGivesIt();
+    // The phone learns of it, and is frozen before it has withdrawn the alert.
+    phone.notifications.afterNextChange(phone.kill);
+    await phone.wakeApp();
+    await phone.setOnline(false);
+    await phone.tap('Taken');
+    expect(phone.notifications.showing()).toMatchObject([{ title: 'Already given by Ben at 08:01' }]);
+  });
+
   test("if it can't be saved, it says so and the nags go on", async () => {
     const { phone, doseToday } = await lockedUntil('08:01');
     phone.storage.fill();
@@ -96,6 +107,18 @@ describe('Check', () => {
     await phone.tap('Check');
     expect(phone.notifications.showing()).toMatchObject([{ title: 'Given by Ben at 08:01' }]);
     expect(await phone.waitUntil(at('10:00'))).toEqual([]);
+  });
+
+  test("in a household whose trial has ended, it doesn't claim that nobody has given the dose", async () => {
+    const { phone, server, household, benGivesIt } = await lockedUntil('08:01');
+    await benGivesIt();
+    await server.call('endTrial', household.ownerId);
+    await phone.tap('Check');
+    const unshared = expect.stringContaining("Doses aren't being shared");
+    expect(phone.notifications.showing()).toMatchObject([
+      { title: "Couldn't find out. Check with the others", body: unshared },
+    ]);
+    expect(await phone.waitUntil(at('08:05'))).toMatchObject([{ title: 'Reminder · Biscuit: Tablet', body: unshared }]);
   });
 
   test.each([

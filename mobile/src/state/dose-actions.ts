@@ -37,9 +37,11 @@ export interface DoseActions {
 
 export function createDoseActions({ ports, store }: Device, submit: Queue['submit']): DoseActions {
   function tapOn({ scheduledAt, title, amount, medicationId }: Dose): CommandBody<'skipDose'> {
+    // A tap comes after any count that this device has seen, whatever its clock says.
+    const countedAt = store.getState().records.medications[medicationId ?? '']?.countedAt;
     return {
       actionId: ports.newId(),
-      actedAt: toIso(ports.now()),
+      actedAt: toIso(Math.max(ports.now(), countedAt ? Date.parse(countedAt) : 0)),
       shown: { scheduledAt, title, amount, medicationId },
     };
   }

@@ -7,7 +7,15 @@ import notifee, {
   type AndroidChannel,
   type Notification,
 } from '@notifee/react-native';
-import { DAY, LOCK_SCREEN_SNOOZE_MINUTES, SOUNDS, capitalise, type Alarm, type Sound } from '@pet-care/core';
+import {
+  DAY,
+  LOCK_SCREEN_SNOOZE_MINUTES,
+  MISSED_AFTER,
+  SOUNDS,
+  capitalise,
+  type Alarm,
+  type Sound,
+} from '@pet-care/core';
 import type { HeldAlarm, Message } from '@/state/ports';
 import { asPlainText } from './text';
 
@@ -86,7 +94,8 @@ export function alarmNotification(alarm: Alarm, signature: string): Notification
     data: { kind, at: String(at), doseIds: doseIds.join(' '), appointmentId, signature },
     android: {
       ...android,
-      ...(appointmentId && { channelId: 'appointments' }),
+      // A missed dose's Taken must not linger, to be pressed for the next dose.
+      ...(appointmentId ? { channelId: 'appointments' } : { timeoutAfter: MISSED_AFTER }),
       category: AndroidCategory.REMINDER,
       showTimestamp: true,
       timestamp: at,
