@@ -6,7 +6,7 @@ import manifest from '../../package.json';
 import { OPERATIONS } from '../src/openapi/operations';
 import { TODAY } from './each-database';
 import { DATABASES, startTestServer } from './harness';
-import { DOCUMENT, describedAs, replySchemaOf, sampleRequest, send } from './sample-requests';
+import { DOCUMENT, bodySchemaOf, describedAs, replySchemaOf, sampleRequest, send } from './sample-requests';
 
 test('docs/openapi.json is valid, and is what `npm run openapi` writes', async () => {
   const written = JSON.parse(readFileSync(new URL('../../docs/openapi.json', import.meta.url), 'utf8'));
@@ -33,8 +33,7 @@ describe.each(DATABASES)('on %s', (database) => {
 
   test.each(Object.keys(OPERATIONS))('%s takes and answers what the document says', async (name) => {
     const { ann, request } = await sampleRequest(server, name);
-    const { requestBody, security } = describedAs(name);
-    const bodySchema = requestBody?.content['application/json']?.schema;
+    const [{ security }, bodySchema] = [describedAs(name), bodySchemaOf(name)];
     if (bodySchema) expect(z.fromJSONSchema(bodySchema).safeParse(request.body).error).toBeUndefined();
 
     expect((await send(server, { token: 'none' }, name, request)).status).toBe(security ? 200 : 401);

@@ -15,6 +15,8 @@ export const describedAs = (name) =>
     .flatMap(Object.values)
     .find(({ operationId }) => operationId === name);
 
+export const bodySchemaOf = (name) => describedAs(name).requestBody?.content['application/json']?.schema;
+
 /** Reads the document as a client's generator would, from its JSON. */
 export function replySchemaOf(name, status) {
   const { content } = status === 200 ? describedAs(name).responses[200] : DOCUMENT.components.responses.Error;

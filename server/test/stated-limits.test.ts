@@ -5,7 +5,7 @@ import { expect, test } from 'vitest';
 import { OPERATIONS } from '../src/openapi/operations';
 import { TODAY, onEachDatabase } from './each-database';
 import { setUpHousehold } from './harness';
-import { describedAs, sampleRequest, send } from './sample-requests';
+import { bodySchemaOf, sampleRequest, send } from './sample-requests';
 
 const refused = (status, figure) => ({ status, body: { message: expect.stringMatching(`\\b${figure}\\b`) } });
 
@@ -22,13 +22,11 @@ async function copyRow({ services: { db } }, table, condition, copies, changes =
 
 /** Each field of text or each list that has a limit in the OpenAPI document. */
 const boundedFields = (name) =>
-  Object.entries(describedAs(name).requestBody?.content['application/json']?.schema.properties ?? {}).flatMap(
-    ([field, schema]) => {
-      const { maxLength, maxItems } = schema.anyOf?.[0] ?? schema;
-      if (maxLength) return [{ field, most: maxLength, tooMuch: 'x'.repeat(maxLength + 1) }];
-      return maxItems ? [{ field, most: maxItems }] : [];
-    },
-  );
+  Object.entries(bodySchemaOf(name)?.properties ?? {}).flatMap(([field, schema]) => {
+    const { maxLength, maxItems } = schema.anyOf?.[0] ?? schema;
+    if (maxLength) return [{ field, most: maxLength, tooMuch: 'x'.repeat(maxLength + 1) }];
+    return maxItems ? [{ field, most: maxItems }] : [];
+  });
 
 const ITEMS = {
   times: (index) => `${index % 24}:${10 + Math.floor(index / 24)}`,
@@ -36,9 +34,9 @@ const ITEMS = {
 };
 
 onEachDatabase((server) => {
-  const creations = Object.keys(OPERATIONS).filter((name) => !name.startsWith('edit') && boundedFields(name).length);
+  const names = Object.keys(OPERATIONS).filter((name) => !name.startsWith('edit') && boundedFields(name).length);
 
-  test.each(creations)('%s refuses text or a list that is too long, and names the field', async (name) => {
+  test.each(names)('%s refuses text or a list that is too long, and names the field', async (name) => {
     const { ann, request } = await sampleRequest(server, name);
     for (const { field, most, tooMuch } of boundedFields(name)) {
       const value = tooMuch ?? Array.from({ length: most + 1 }, (_, index) => ITEMS[field]?.(index) ?? randomUUID());
@@ -46,6 +44,13 @@ onEachDatabase((server) => {
       expect(reply).toMatchObject(refused(400, most));
       expect(reply.body.field).toBe(field);
     }
+  });
+
+  test('a body nests at most 16 levels deep', async () => {
+    const { ann, pet } = await setUpHousehold(server);
+    const bodyOf = (depth) => `{"name":"Pip","extra":${'['.repeat(depth - 1)}${']'.repeat(depth - 1)}}`;
+    expect((await ann.request('PATCH', `/pets/${pet.id}`, bodyOf(16))).status).toBe(200);
+    expect(await ann.request('PATCH', `/pets/${pet.id}`, bodyOf(17))).toMatchObject(refused(400, 16));
   });
 
   test('a body of 64 kB is read, and a larger one is not', async () => {
