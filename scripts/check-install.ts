@@ -1,5 +1,5 @@
-// Installs the package outside the checkout, and tries its command: `npm run check-install -- [tarball] [git] [global-git]`.
-// The git installs take the last commit, and each compiles SQLite and builds the web app, so allow several minutes.
+// Installs the package outside the checkout, and tries its command: `npm run check-install -- [tarball] [git]`.
+// The git install takes the last commit. Each may compile SQLite and build the web app, so allow several minutes.
 import assert from 'node:assert/strict';
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
@@ -21,25 +21,23 @@ const filesUnder = (folder: string): string[] =>
     .filter((name) => statSync(path.join(folder, name)).isFile())
     .sort();
 
-async function installInProject(folder: string, source: string): Promise<string> {
-  writeFileSync(path.join(folder, 'package.json'), '{}');
-  await step(`Installing ${source}`, ['npm', 'install', source], { cwd: folder });
-  return path.join(folder, 'node_modules/.bin', NAME);
-}
+/** The log level is named, so that a failure shows even under `npm run --silent`. */
+const npm = (...args: string[]): string[] => ['npm', '--loglevel', 'error', ...args];
 
 /** Each installs into an empty folder, and returns the command's path. */
 const INSTALLS: Record<string, (folder: string) => Promise<string>> = {
   async tarball(folder) {
-    await step('Packing', ['npm', 'pack', '--silent', '--pack-destination', folder]);
-    const command = await installInProject(folder, path.join(folder, readdirSync(folder)[0]!));
-    const installed = filesUnder(path.join(folder, 'node_modules', NAME, 'dist'));
+    await step('Packing', npm('pack', '--pack-destination', folder));
+    const tarball = path.join(folder, readdirSync(folder)[0]!);
+    await step('Installing the tarball', npm('install', '--global', '--prefix', folder, tarball), { cwd: folder });
+    const installed = filesUnder(path.join(folder, 'lib/node_modules', NAME, 'dist'));
     assert.deepEqual(installed, filesUnder(DIST), 'The tarball holds every built file');
-    return command;
-  },
-  git: (folder) => installInProject(folder, gitUrl),
-  async 'global-git'(folder) {
-    await step(`Installing ${gitUrl}`, ['npm', 'install', '--global', '--prefix', folder, gitUrl], { cwd: folder });
     return path.join(folder, 'bin', NAME);
+  },
+  async git(folder) {
+    writeFileSync(path.join(folder, 'package.json'), '{}');
+    await step(`Installing ${gitUrl}`, npm('install', gitUrl), { cwd: folder });
+    return path.join(folder, 'node_modules/.bin', NAME);
   },
 };
 
@@ -94,7 +92,7 @@ async function checkCommand(command: string, folder: string): Promise<void> {
 }
 
 const asked = process.argv.slice(2);
-const ways = asked.length > 0 ? asked : ['tarball', 'git'];
+const ways = asked.length > 0 ? asked : Object.keys(INSTALLS);
 if (ways.some((way) => !Object.hasOwn(INSTALLS, way))) {
   throw new Error(`Usage: npm run check-install -- [${Object.keys(INSTALLS).join('] [')}]`);
 }
