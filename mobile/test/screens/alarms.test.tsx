@@ -36,6 +36,16 @@ test('Today names each obstacle in turn, and one tap mends it', async () => {
   expect(await phone.waitUntil(at('08:00'))).toMatchObject([{ at: at('08:00'), hasSound: true }]);
 });
 
+test('Today says so when the system refuses the alarms, and Try again sets them', async () => {
+  const { phone } = await setUpHome({ settings: { refusesChanges: true } });
+  const { screen, press } = await showScreens(phone);
+  expect(screen.getByText("Some reminders aren't set")).toBeTruthy();
+  phone.settings.refusesChanges = false;
+  await press('Try again');
+  expect(screen.queryByText("Some reminders aren't set")).toBeNull();
+  expect(phone.notifications.armedTimes()[0]).toBe(at('08:00'));
+});
+
 test('the check-up finds silenced reminders, says until when alarms are set, and rings a test', async () => {
   const { phone } = await setUpHome({ settings: { isSilenced: true } });
   const { screen, press } = await showScreens(phone, '/check-up');

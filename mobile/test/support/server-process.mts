@@ -1,5 +1,6 @@
 // The real server, in a process of its own because Jest can't load it. The tests call it over IPC.
 import { CLIENT_ID, clientFor, setUpHousehold, startTestServer } from '../../../server/test/harness';
+import { endTrial } from '../../../server/test/trial';
 
 const server = await startTestServer();
 let tokenRequests = [];
@@ -10,6 +11,7 @@ const calls = {
   idToken: ({ name, subject }) => server.idToken(name, { sub: subject }),
   setUpHousehold: (options) => setUpHousehold(server, options),
   request: (token, verb, route, body) => clientFor(server.url, token)[verb](route, body ?? undefined),
+  endTrial: (person) => endTrial(server, person).then(() => true),
   tokenRequests: () => tokenRequests,
 
   /** Whoever goes through Google's page next is this person. */

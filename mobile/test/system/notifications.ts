@@ -14,6 +14,7 @@ export const usualSettings = () => ({
   exactAlarms: true,
   isSilenced: false,
   isBatteryLimited: true,
+  refusesChanges: false,
 });
 
 /** `host` is the phone: `isInFront()`, and `runService(notification)` for Android's foreground service. */
@@ -63,6 +64,7 @@ export function createNotifications(platform, settings, host) {
   }
 
   function noteChange() {
+    if (settings.refusesChanges) throw new Error('The system refused.');
     changeCount++;
     onChange?.();
     onChange = undefined;
