@@ -37,7 +37,7 @@ test("signing out of an expired household warns that its records won't come back
   const { ann } = await setUpHousehold(server);
   const page = await signIn(ann);
   await endTrial(server, ann);
-  await page.reload();
+  await server.services.wakeups.announce([ann.id]);
   await expect(text(page, "Doses aren't being shared")).toBeVisible();
   await openAccount(page);
   await button(page, 'Sign out').click();

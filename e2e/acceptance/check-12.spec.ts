@@ -11,8 +11,9 @@ async function endOfTrial({ server, signIn, setTime }) {
   const pages = await Promise.all([signIn(home.ann), signIn(home.ben)]);
   for (const page of pages) await expect(text(page, 'The trial ends at 07:30')).toBeVisible();
   await setTime('07:40');
+  // Spares waiting for the held requests to run out.
+  await server.services.wakeups.announce([home.ann.id, home.ben.id]);
   for (const page of pages) {
-    await page.reload();
     await expect(warning(page, "Doses aren't being shared")).toBeVisible();
   }
   return { ...home, owner: pages[0], member: pages[1] };
@@ -32,6 +33,7 @@ test('check 12: after the trial an upload opens Subscription, and records stay v
   setTime,
 }) => {
   const { ann, household, owner, member } = await endOfTrial({ server, signIn, setTime });
+  await owner.reload();
   await tryToUpload(owner);
   await button(owner, 'Subscribe').click();
   await expect(warning(owner, "Store billing isn't connected")).toBeVisible();
