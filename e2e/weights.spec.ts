@@ -25,6 +25,9 @@ test('a budgie is weighed in grams, on a time axis, and a slip of the unit is qu
   const [first, second, last] = await dots(page);
   expect((second.x - first.x) / (last.x - first.x)).toBeCloseTo(0.1);
   expect(last.y - second.y).toBeGreaterThan(80);
+  const middleOf = async (part) => part.boundingBox().then(({ y, height }) => y + height / 2);
+  const [at32, at30] = [await middleOf(text(chart(page), '32')), await middleOf(text(chart(page), '30'))];
+  expect(Math.abs((await middleOf(chart(page).locator('circle').last())) - (at32 + at30) / 2)).toBeLessThan(3);
   await choose(page, '1M');
   await expect(chart(page)).toHaveAccessibleName('Weight chart. One weight, 31 g');
   await expect.poll(async () => (await saved()).weights.map(({ grams }) => grams).sort()).toEqual([31, 35, 35]);
@@ -87,6 +90,18 @@ test('a sitter sees weights and may only log symptoms', async ({ server, signIn 
   await openTab(page, 'Weight');
   await expect(text(page, 'Today · Ann')).toBeVisible();
   await expect(button(page, /Add weight|Export PDF|9.0 kg/)).toHaveCount(0);
+});
+
+test("the chart's code is fetched when needed, and again after a failure", async ({ server, signIn }) => {
+  const { ann, pet } = await setUpPet(server);
+  await ann.post('/weights', { petId: pet.id, grams: 9000, measuredAt: `${TODAY}T06:00:00Z` });
+  const page = await signIn(ann, { serviceWorkers: 'block' });
+  await page.route('**/weight-line-*.js', (route) => route.abort(), { times: 1 });
+  await openWeights(page, server, pet);
+
+  await expect(latestWeight(page)).toContainText('9.0 kg');
+  await button(page, "The chart didn't load. Try again").click();
+  await expect(chart(page)).toBeVisible();
 });
 
 test('the tabs work by keyboard, keep the focus and outlast a reload', async ({ server, signIn }) => {

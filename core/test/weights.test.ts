@@ -56,6 +56,7 @@ test('weights show to one decimal, and never as 0.0', () => {
   const shown = (grams) => core.WEIGHT_UNITS.map((unit) => describeWeight(grams, unit));
   expect(shown(10_000)).toEqual(['10.0 kg', '22.0 lb', '10000 g']);
   expect(shown(4350)).toEqual(['4.4 kg', '9.6 lb', '4350 g']);
+  expect(shown(31)).toEqual(['0.031 kg', '0.068 lb', '31 g']);
   expect(shown(15)).toEqual(['0.015 kg', '0.033 lb', '15 g']);
 });
 

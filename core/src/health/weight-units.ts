@@ -5,11 +5,11 @@ export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 
 export const GRAMS_IN = { kg: 1000, lb: 453.592, g: 1, oz: 453.592 / 16 } as const;
 
-/** Kilograms and pounds take one decimal, unless that would read as 0.0. */
+/** Kilograms and pounds take one decimal, but under a tenth they take the digits that they need. */
 export function describeWeight(grams: number, unit: WeightUnit): string {
   if (unit === 'g') return `${grams} g`;
-  const tenths = Math.round((grams * 10) / GRAMS_IN[unit]);
-  return `${tenths > 0 ? (tenths / 10).toFixed(1) : Number((grams / GRAMS_IN[unit]).toPrecision(2))} ${unit}`;
+  const tenths = (grams * 10) / GRAMS_IN[unit];
+  return `${tenths >= 1 ? (Math.round(tenths) / 10).toFixed(1) : Number((tenths / 10).toPrecision(2))} ${unit}`;
 }
 
 /** The number that a form shows for a stored weight. In pounds it is rounded. */

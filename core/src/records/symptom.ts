@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import * as field from '../input/fields';
-import { SIGNS, SIGN_TYPES, type SignType } from '../species';
+import { SIGN_TYPES, findSign } from '../species';
 import { entryIds, entrySchema } from './entry';
 
 export const MOST_SYMPTOM_PHOTOS = 4;
@@ -33,8 +33,11 @@ export function symptomProblem({
   type,
   severity,
   durationSeconds,
-}: Pick<Symptom, 'severity' | 'durationSeconds'> & { type: SignType }): { field: string; cause: string } | undefined {
-  const { isEvent, takesDuration } = SIGNS[type];
+}: Symptom): { field: string; cause: string } | undefined {
+  const sign = findSign(type);
+  // A newer version of the app stored it.
+  if (!sign) return undefined;
+  const { isEvent, takesDuration } = sign;
   if (isEvent && severity !== null) return { field: 'severity', cause: 'A normal event has no severity.' };
   if (!isEvent && severity === null) return { field: 'severity', cause: 'Choose a severity from 1 to 3.' };
   if (!takesDuration && durationSeconds !== null)

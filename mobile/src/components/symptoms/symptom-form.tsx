@@ -16,6 +16,7 @@ import { useHouseholdDay } from '@/components/pets/use-household-day';
 import { currentView } from '@/components/shell/use-device';
 import { Card } from '@/components/ui/card';
 import { changedFields } from '@/components/ui/changed-fields';
+import { Field } from '@/components/ui/field';
 import { FormChoice, FormPicker, FormText } from '@/components/ui/form-fields';
 import { FormScreen } from '@/components/ui/form-screen';
 import { Row } from '@/components/ui/layout';
@@ -61,10 +62,12 @@ export function SymptomForm({ pet, symptom, type = '' }: { pet: Pet; symptom?: S
         <SignField pet={pet} />
         {sign && !sign.isEvent && <FormChoice name="severity" label="Severity" options={SEVERITIES} />}
         {sign?.takesDuration && (
-          <Row>
-            <FormText name="minutes" label="Minutes it lasted" inputMode="numeric" grow />
-            <FormText name="seconds" label="Seconds" inputMode="numeric" grow />
-          </Row>
+          <Field label="How long it lasted (optional)">
+            <Row>
+              <FormText name="minutes" label="Minutes" inputMode="numeric" grow />
+              <FormText name="seconds" label="Seconds" inputMode="numeric" grow />
+            </Row>
+          </Field>
         )}
       </Card>
       <Card>

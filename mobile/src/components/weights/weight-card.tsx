@@ -58,7 +58,7 @@ export function WeightCard({ weights, unit, range, onUnit, onRange }: Props): Re
         <Row wrap style={styles.change}>
           <Icon name={TRENDS[Math.sign(latest.grams - previous.grams) + 1]!} size={18} colour="sky" />
           <Text look="strong">{describeWeightChange(previous.grams, latest.grams, unit)}</Text>
-          <Caption>since {dayOf(previous)}</Caption>
+          <Caption>since {dayOf(previous) === dayOf(latest) ? 'earlier that day' : dayOf(previous)}</Caption>
         </Row>
       )}
       <View testID="chart room" style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>

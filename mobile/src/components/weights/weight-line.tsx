@@ -41,7 +41,7 @@ export function WeightLine({ chart, width, height }: { chart: WeightChart; width
         yAxisLabelTexts={weightLabels}
         yAxisLabelWidth={LABEL_WIDTH}
         yAxisTextStyle={{ color: muted, fontSize: lettering.small.fontSize }}
-        yAxisLabelContainerStyle={{ alignItems: 'flex-end', paddingRight: space.xs }}
+        yAxisLabelContainerStyle={{ justifyContent: 'flex-end', paddingRight: space.xs }}
         yAxisThickness={0}
         xAxisColor={line}
         xAxisLabelsHeight={space.xs}
