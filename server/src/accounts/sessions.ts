@@ -2,7 +2,7 @@
 import { hash, randomBytes, randomUUID } from 'node:crypto';
 import { DAY, Refusal, toIso, type User } from '@pet-care/core';
 import type { FastifyRequest } from 'fastify';
-import { prepared } from '../database/prepared';
+import { sharedLookup } from '../database/lookups';
 import type { Services } from '../services';
 import type { Identity } from './identity';
 
@@ -46,12 +46,12 @@ export async function openSession(
   return { token, user: { id, email, displayName, createdAt } };
 }
 
-const selectSession = prepared((db, { tokenHash }: { tokenHash: string }) =>
+const selectSession = sharedLookup((db, tokenHashes) =>
   db
     .selectFrom('sessions')
     .innerJoin('users', 'users.id', 'sessions.userId')
-    .select(['users.id', 'displayName', 'expiresAt as sessionEndsAt'])
-    .where('tokenHash', '=', tokenHash),
+    .select(['tokenHash as key', 'users.id', 'displayName', 'expiresAt as sessionEndsAt'])
+    .where('tokenHash', 'in', tokenHashes),
 );
 
 /** Refuses a session that wasn't found or has ended, and lengthens one that is in use. */
@@ -76,7 +76,7 @@ export async function requireLiveSession<Session extends { sessionEndsAt: string
 
 export async function authenticate(services: Services, request: FastifyRequest): Promise<FastifyRequest['user']> {
   const tokenHash = tokenHashOf(request);
-  const [session] = await selectSession(services.db, { tokenHash });
+  const [session] = await selectSession(services.db, tokenHash);
   const { id, displayName } = await requireLiveSession(services, tokenHash, session);
   return { id, displayName: services.cipher.open(displayName) };
 }

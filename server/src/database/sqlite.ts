@@ -104,6 +104,10 @@ export function openSqlite(file: string): { dialect: Dialect; transactOn(db: Kys
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // A savepoint's journal would otherwise spill into a file of its own.
+  database.pragma('temp_store = MEMORY');
+  // A busy page is copied from the log to the database once in 40 MB, not once in 4.
+  database.pragma('wal_autocheckpoint = 10000');
   const dialect = new SqliteDialect({
     database: {
       prepare: keepingStatements(database),

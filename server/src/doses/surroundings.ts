@@ -19,7 +19,8 @@ export function taskIdOf(doseId: string): string {
   return parts.taskId;
 }
 
-const sharesMedicine: Filter<'tasks', { id: string; petId: string; mention: string }> = (where, values) =>
+// SQLite plans a statement afresh at each run if a pattern or a limit is a bare parameter. Hence `||` and `+ 0`.
+const sharesMedicine: Filter<'tasks', { id: string; petId: string; medicationId: string }> = (where, values) =>
   where('petId', '=', values.petId)
     .and('id', '!=', values.id)
     .and(
@@ -28,7 +29,7 @@ const sharesMedicine: Filter<'tasks', { id: string; petId: string; mention: stri
           .selectFrom('taskRevisions as revision')
           .select('revision.position')
           .whereRef('revision.taskId', '=', 'tasks.id')
-          .where('revision.schedule', 'like', values.mention),
+          .where('revision.schedule', 'like', sql<string>`'%' || ${values.medicationId} || '%'`),
       ),
     );
 
@@ -44,7 +45,10 @@ interface Moment {
 const isNear: Filter<'doses', Moment> = (where, { doseId, householdId, taskId, at, earlier }) => {
   const doses = where.selectFrom('doses').select('id');
   const given = doses.where('taskId', '=', taskId);
-  const before = given.where('givenAt', '<=', at).orderBy('givenAt', 'desc').limit(earlier);
+  const before = given
+    .where('givenAt', '<=', at)
+    .orderBy('givenAt', 'desc')
+    .limit(sql<number>`${earlier} + 0`);
   const after = given.where('givenAt', '>', at).orderBy('givenAt').limit(sql.lit(NEIGHBOURS));
   return where(
     'id',
@@ -81,8 +85,7 @@ export async function loadWithNeighbours(
   if (!task) return found;
   const medicationId = body.shown?.medicationId ?? task.medicationId;
   if (medicationId) {
-    const mention = `%${medicationId}%`;
-    found.tasks.push(...(await readTasks(write, sharesMedicine, { id: task.id, petId: task.petId, mention })));
+    found.tasks.push(...(await readTasks(write, sharesMedicine, { id: task.id, petId: task.petId, medicationId })));
   }
 
   const at = toIso(tapTime(body.givenAt ?? body.actedAt, write.now));

@@ -1,5 +1,6 @@
 // What has changed in a household since a device last heard.
 import type { EntryTable, SyncPage } from '@pet-care/core';
+import { sql } from 'kysely';
 import { prepared } from '../database/prepared';
 import { readDoses } from '../doses/store';
 import { readEntries } from '../entries/store';
@@ -32,7 +33,7 @@ const selectAppliedWrites = prepared((db, values: Range & { userId: string }) =>
     .where(inRange(db, values))
     .where('userId', '=', values.userId)
     .orderBy('change', 'desc')
-    .limit(APPLIED_WRITES_SENT),
+    .limit(sql.lit(APPLIED_WRITES_SENT)),
 );
 
 export async function addEntries(
