@@ -100,6 +100,31 @@ onEachDatabase((server) => {
     ]).toEqual([200, 400, 404, 404]);
   });
 
+  test("a giving is marked as close to another task's of the same medicine, or to a late second report", async () => {
+    const { ann, ben, path, addTask, dosesOn } = await dueDose({ times: ['08:00', '10:00', '12:00', '14:00'] });
+    const [first, ...later] = await dosesOn(TODAY);
+    const takeAt = async (time, dose, action = 'taken') => {
+      server.setClock(`${TODAY}T${time}Z`);
+      return (await ben.post(`/dose-events/${dose.id}/${action}`)).actions.at(-1).closeTo?.doseId;
+    };
+    await ann.post(`${path}/taken`);
+    const [other] = await dosesOn(TODAY, TODAY, await addTask({ times: ['09:00'] }));
+    expect(await takeAt('08:10', other)).toBe(first.id);
+    expect([await takeAt('10:00', later[0]), await takeAt('12:00', later[1])]).toEqual([undefined, undefined]);
+    await takeAt('13:55', first, 'report');
+    expect(await takeAt('14:00', later[2])).toBe(first.id);
+  });
+
+  test('a giving past the daily maximum is marked, however many came before it that day', async () => {
+    const { ben, task } = await setUpHousehold(server, { repeat: 'as_needed', times: [], maxPerDay: 5 });
+    const marks = [];
+    for (let hour = 10; hour < 16; hour++) {
+      server.setClock(`${TODAY}T${hour}:00Z`);
+      marks.push('closeTo' in (await ben.post(`/dose-events/${task.id}_${TODAY}_${randomUUID()}/taken`)).actions[0]);
+    }
+    expect(marks).toEqual([false, false, false, false, false, true]);
+  });
+
   test('a rare dose given days after the last is still marked as close', async () => {
     const { ben, path, dosesOn } = await dueDose({ repeat: 'custom', everyNDays: 84 });
     server.setClock('2027-03-25T08:00Z');

@@ -6,12 +6,7 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { startServer } from '../src/server';
 import { TODAY, onEachDatabase } from './each-database';
 import { clientFor, setUpHousehold } from './harness';
-import { addHistory } from './history';
-
-async function pagesFrom(client, since = '') {
-  const page = await client.get(`/sync?since=${since}`);
-  return page.hasMore ? [page, ...(await pagesFrom(client, page.cursor))] : [page];
-}
+import { addHistory, pagesFrom } from './history';
 
 onEachDatabase((server) => {
   async function wakesOn(listener, change) {
@@ -62,6 +57,23 @@ onEachDatabase((server) => {
     const { ben } = await setUpHousehold(server);
     const { cursor } = await ben.get('/sync');
     expect(await ben.get(`/sync?since=${cursor}&wait=1`)).toMatchObject({ cursor, hasMore: false, pets: [] });
+  });
+
+  test('people who ask at the same moment each get their own answer', async () => {
+    const [home, other] = [await setUpHousehold(server), await setUpHousehold(server)];
+    const people = [home.ben, other.ben, await server.signIn('Cy')];
+    const cursors = await Promise.all(people.map(async (person) => (await person.get('/sync')).cursor));
+    await other.ann.patch(`/pets/${other.pet.id}`, { name: 'Crumb' });
+    people.push(clientFor(server.url, 'unknown'));
+    const ask = (index) => people[index].request('GET', `/sync?since=${cursors[index] ?? cursors[0]}`);
+    const replies = await Promise.all(Array.from({ length: 40 }, (_, index) => ask(index % 4)));
+    const expected = [
+      { body: { cursor: cursors[0], entitlements: [{ id: home.household.id }], households: [], pets: [] } },
+      { body: { households: [{ id: other.household.id }], pets: [{ name: 'Crumb' }] } },
+      { body: { cursor: cursors[2], entitlements: [] } },
+      { status: 401 },
+    ];
+    expect(replies).toMatchObject(replies.map((_, index) => expected[index % 4]));
   });
 
   if (server.database === 'PostgreSQL') {

@@ -84,6 +84,19 @@ onEachDatabase((server) => {
       expect(await thrice('c', 'DELETE', `/pets/${pet.id}`, undefined)).toEqual([200, 200, 200]);
   });
 
+  test('of writes that are committed together, one that fails leaves nothing and takes no other with it', async () => {
+    const { db, transact } = server.services;
+    const write = (key) =>
+      transact(async (transaction) => {
+        await transaction.insertInto('meta').values({ key, value: 'together' }).execute();
+        if (key === 'b') throw new Error('Refused');
+      });
+    const outcomes = await Promise.allSettled(['a', 'b', 'c'].map(write));
+    expect(outcomes.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+    const stored = await db.selectFrom('meta').select('key').where('value', '=', 'together').orderBy('key').execute();
+    expect(stored).toEqual([{ key: 'a' }, { key: 'c' }]);
+  });
+
   test('making the same record again is a retry, and a deleted pet stays deleted', async () => {
     const { ann, pet } = await setUpHousehold(server);
     expect(await ann.post('/pets', pet)).toEqual(pet);
