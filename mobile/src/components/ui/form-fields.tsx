@@ -1,14 +1,10 @@
 // Fields bound to the react-hook-form of the nearest FormProvider.
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Switch } from 'react-native';
-import { size } from '@/theme';
 import { Choice, type Option } from './chips';
 import { Field, TextField, type FieldProps, type TextFieldProps } from './field';
-import { Column, Row } from './layout';
-import { usePalette } from './palette';
 import { Picker, type PickerProps } from './picker';
-import { Caption, Text } from './text';
+import { SwitchRow } from './switch-row';
 
 type Named<Props> = Omit<Props, 'error'> & { name: string };
 
@@ -65,19 +61,5 @@ export function FormChoice({
 
 export function FormSwitch({ name, label, hint }: Named<FieldProps>): ReactNode {
   const { field } = useController({ name });
-  const { sky, outline } = usePalette();
-  return (
-    <Row style={{ minHeight: size.target }}>
-      <Column gap="none" grow>
-        <Text look="strong">{label}</Text>
-        <Caption>{hint}</Caption>
-      </Column>
-      <Switch
-        aria-label={label}
-        value={field.value as boolean}
-        onValueChange={field.onChange}
-        trackColor={{ true: sky, false: outline }}
-      />
-    </Row>
-  );
+  return <SwitchRow label={label} hint={hint} value={field.value as boolean} onChange={field.onChange} />;
 }

@@ -16,7 +16,9 @@ async function fill({ server, ann, pet, a, dose }) {
 }
 
 const expectCleared = (device) =>
-  expect.poll(() => [device.saved.size, device.files.size, device.alarms.size, device.state().user]).toEqual([0, 0, 0, null]);
+  expect
+    .poll(() => [device.saved.size, device.files.size, device.alarms.size, device.state().user])
+    .toEqual([0, 0, 0, null]);
 
 test('signing out clears the device, with no connection too, and a new sign-in starts afresh', async () => {
   const home = await twoPeople();
