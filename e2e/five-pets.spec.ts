@@ -103,7 +103,6 @@ test('five kinds of animal live a day in one household', async ({ server, signIn
     await tap(doseRow(page, '08:00', 'Lights on', 'Ziggy'), 'Mark as done');
     await expect(text(page, 'Already done by Ann at 08:02')).toBeVisible();
     await inspect(page, 'already-done');
-    await page.keyboard.press('Escape');
   });
 
   await test.step("the cat's insulin is given once", async () => {
@@ -115,7 +114,6 @@ test('five kinds of animal live a day in one household', async ({ server, signIn
     await expect(insulin).toContainText('Given by Ben at 08:02');
     await tap(insulin, 'Mark as given');
     await expect(text(page, 'Already given by Ben at 08:02')).toBeVisible();
-    await page.keyboard.press('Escape');
     expect((await saved()).medications).toMatchObject([{ name: 'Insulin', stockDoses: 198 }]);
   });
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StoredImage } from '@/components/media/stored-image';
 import { Badge } from '@/components/ui/icon';
 
-export const petsInOrder = (records: Records): Pet[] =>
+export const petsInOrder = (records: Pick<Records, 'pets'>): Pet[] =>
   Object.values(records.pets)
     .filter(({ archived }) => !archived)
     .sort((a, b) => a.name.localeCompare(b.name));

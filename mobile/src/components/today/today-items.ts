@@ -33,13 +33,14 @@ export function todayItems(
   const listed = ofPet(day.scheduled).filter(({ dose }) => dose.status !== 'skipped');
   const partOf = ({ dose }: DoseRow): string =>
     partOfDay(timeAt(Date.parse(dose.scheduledAt), zoneOf(records, dose.householdId)));
+  const parts = listed.map(partOf);
   return [
     ...group('Overdue', ofPet(day.overdue)),
     ...group('From earlier', ofPet(day.carriedOver)),
     ...['Morning', 'Afternoon', 'Evening'].flatMap((part) =>
       group(
         part,
-        listed.filter((row) => partOf(row) === part),
+        listed.filter((_, index) => parts[index] === part),
       ),
     ),
     ...group('As needed', ofPet(day.asNeeded)),

@@ -12,13 +12,13 @@ import { CardSlice } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Column } from '@/components/ui/layout';
 import { LongList } from '@/components/ui/long-list';
-import { SidewaysChoice } from '@/components/ui/sideways-choice';
 import { Caption, Text } from '@/components/ui/text';
 import { alarmHelp } from '@/lib/lifecycle';
 import { engine } from '@/state/current-engine';
 import { space } from '@/theme';
 import { SyncBanners } from './device-banners';
 import { NoticeBanners } from './notice-banners';
+import { PetFilter } from './pet-filter';
 import { rowContent } from './row-content';
 import { SummaryCard } from './summary-card';
 import { todayItems, type TodayItem } from './today-items';
@@ -51,13 +51,15 @@ export function TodayList(): ReactNode {
   const [chosenPetId, choosePet] = useState<string>();
   const [showsSkipped, setShowsSkipped] = useState(false);
 
-  const pets = petsInOrder(records);
+  const petTable = records.pets;
+  const pets = useMemo(() => petsInOrder({ pets: petTable }), [petTable]);
   const chosenPet = pets.find(({ id }) => id === chosenPetId);
   const day = useMemo(() => buildDay(records, dayOffset, now), [records, dayOffset, now]);
   const items = todayItems(records, day, chosenPet?.id, showsSkipped);
   const deviceZone = engine.timeZone();
   const homeZone = Object.values(records.households)[0]?.timeZone ?? deviceZone;
-  const hasTasks = Object.values(records.tasks).some(({ deletedAt }) => !deletedAt);
+  const hasReminders =
+    Object.values(records.tasks).some(({ deletedAt }) => !deletedAt) || Object.keys(records.appointments).length > 0;
 
   function renderItem({ item }: { item: TodayItem }): ReactElement {
     if (item.kind === 'row') {
@@ -97,15 +99,8 @@ export function TodayList(): ReactNode {
       />
       <NoticeBanners />
       <SyncBanners deviceZone={deviceZone} />
-      {hasTasks && <AlarmBanner />}
-      {pets.length > 1 && (
-        <SidewaysChoice
-          label="Pet"
-          options={[[undefined, 'All pets'], ...pets.map(({ id, name }) => [id, name] as const)]}
-          value={chosenPet?.id}
-          onChange={choosePet}
-        />
-      )}
+      {hasReminders && <AlarmBanner />}
+      <PetFilter pets={pets} petId={chosenPet?.id} onChange={choosePet} />
       <DayAppointments part="near" dayOffset={dayOffset} petId={chosenPet?.id} />
       {items.length === 0 && <NothingScheduled pet={chosenPet ?? pets[0]} dayOffset={dayOffset} />}
     </Column>
@@ -122,7 +117,7 @@ export function TodayList(): ReactNode {
       ListFooterComponent={
         <>
           <DayAppointments part="later" dayOffset={dayOffset} petId={chosenPet?.id} />
-          <Caption style={{ paddingTop: space.lg, textAlign: 'center' }}>{hasTasks && alarmHelp.limit}</Caption>
+          <Caption style={{ paddingTop: space.lg, textAlign: 'center' }}>{hasReminders && alarmHelp.limit}</Caption>
         </>
       }
     />
