@@ -4,7 +4,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { readManifest } from '../../../../server/src/backup/format';
 import { restore } from '../../../../server/src/backup/restore';
+import { MIGRATIONS } from '../../../../server/src/database/migrations';
 import { startServer } from '../../../../server/src/server';
 import { readSettings } from '../../../../server/src/settings';
 import { CLIENT_ID, DATABASES, clientFor, newPostgresDatabase, startGoogle } from '../../../../server/test/harness';
@@ -45,6 +47,11 @@ async function upgradedServer(name, database, { key, now }) {
   await server.services.db.updateTable('users').set({ issuer: google.issuer.url }).execute();
   return { url: server.url, idToken, now: () => now };
 }
+
+test('the latest migration has a sample, which `npm run save-samples` makes', () => {
+  const covered = readdirSync(SAMPLES).map((name) => readManifest(path.join(SAMPLES, name, 'backup')).migration);
+  expect(covered).toContain(Object.keys(MIGRATIONS).at(-1));
+});
 
 describe.each(readdirSync(SAMPLES))('the sample %s', (name) => {
   const sample = JSON.parse(readFileSync(path.join(SAMPLES, name, 'sample.json'), 'utf8'));
