@@ -72,16 +72,14 @@ onEachDatabase((server) => {
     const { ann, request } = await sampleRequest(server, name);
     const create = () => send(server, ann, name, request);
     const { id, householdId } = (await create()).body;
-    const held = await server.services.db
-      .selectFrom(table)
-      .select('id')
-      .where('householdId', '=', householdId)
-      .execute();
-    await copyRow(server, table, `id = '${id}'`, most - held.length - 1);
+    const { db } = server.services;
+    const held = await db.selectFrom(table).select('id').where('householdId', '=', householdId).execute();
+    const copies = most - held.length - 1;
+    await copyRow(server, table, `id = '${id}'`, copies);
+    // Each real write would have raised the counter.
+    await sql`update households set change = change + ${copies} where id = ${householdId}`.execute(db);
     if (table === 'tasks') {
-      await copyRow(server, 'task_revisions', `task_id = '${id}'`, most - held.length - 1, {
-        task_id: "task_id || '-' || n",
-      });
+      await copyRow(server, 'task_revisions', `task_id = '${id}'`, copies, { task_id: "task_id || '-' || n" });
     }
     expect((await create()).status).toBe(200);
     expect(await create()).toMatchObject(refused(409, most));
