@@ -17,11 +17,10 @@ interface Props {
 
 function AppointmentGroup({ part, dayOffset, petId }: Props): ReactNode {
   const { title, most } = PARTS[part];
-  const appointments = useDevice(({ records, now }) =>
-    appointmentsForDay(records, dayOffset, now)
-      [part].filter((appointment) => !petId || appointment.petId === petId)
-      .slice(0, most),
-  );
+  const appointments = useDevice(({ records, now }) => {
+    const all = appointmentsForDay(records, dayOffset, now)[part];
+    return all.filter((appointment) => !petId || appointment.petId === petId).slice(0, most);
+  });
   if (appointments.length === 0) return null;
   return (
     <View style={{ paddingTop: part === 'later' ? space.lg : space.xs }}>
