@@ -1,1 +1,3 @@
-export { Account as default } from '@/components/account/account';
+import { later } from '@/components/shell/later';
+
+export default later('Account');

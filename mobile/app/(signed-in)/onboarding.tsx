@@ -1,1 +1,3 @@
-export { Onboarding as default } from '@/components/household/onboarding';
+import { later } from '@/components/shell/later';
+
+export default later('Onboarding');

@@ -11,6 +11,8 @@ export interface UserData {
   synced: Records;
   cursor: string | undefined;
   syncedAt: number | null;
+  /** A first sync has brought Today, but not yet all the older weights, symptoms and documents. */
+  hasOlderToFetch: boolean;
   queue: QueuedWrite[];
   refused: QueuedWrite[];
   announcedNotices: string[];
@@ -54,6 +56,7 @@ export const emptyUserData = (): UserData => ({
   synced: emptyRecords(),
   cursor: undefined,
   syncedAt: null,
+  hasOlderToFetch: false,
   queue: [],
   refused: [],
   announcedNotices: [],

@@ -25,7 +25,11 @@ const USER_KEY = `${FORMAT}/user`;
 
 export const keyFor = (userId: string, name: string): string => `${FORMAT}/${userId}/${name}`;
 
-const positionSchema = z.object({ cursor: z.string(), syncedAt: z.number() });
+const positionSchema = z.object({
+  cursor: z.string(),
+  syncedAt: z.number(),
+  hasOlderToFetch: z.boolean().default(false),
+});
 const noticesSchema = z.object({ announcedNotices: z.array(z.string()), dismissedNotices: z.array(z.string()) });
 
 const writeSchema = z.object({
@@ -110,7 +114,7 @@ export async function saveCopy(
   storage: Storage,
   userId: string,
   before: Records | undefined,
-  { synced, cursor, syncedAt }: UserData,
+  { synced, cursor, syncedAt, hasOlderToFetch }: UserData,
 ): Promise<void> {
   const saved = before ?? emptyUserData().synced;
   const shards = TABLES.flatMap((table) => [...changedShards(table, saved[table], synced[table])]).map(
@@ -123,7 +127,7 @@ export async function saveCopy(
   if (emptied.length > 0) await storage.remove(emptied);
   await storage.write([
     ...filled.map(({ key, rows }): [string, string] => [key, JSON.stringify(rows)]),
-    [keyFor(userId, 'position'), JSON.stringify({ cursor, syncedAt })],
+    [keyFor(userId, 'position'), JSON.stringify({ cursor, syncedAt, hasOlderToFetch })],
   ]);
 }
 

@@ -91,7 +91,7 @@ export function createSync(device: Device, backend: Backend): Sync {
       if (user?.id !== userId || before.cursor !== since) return false;
 
       const now = ports.now();
-      const { cursor } = pages.at(-1)!;
+      const { cursor, hasMore: hasOlderToFetch } = pages.at(-1)!;
       const keys = new Set([
         ...pages.flatMap((page) => page.appliedWrites),
         ...covered.map((write) => write.idempotencyKey),
@@ -100,7 +100,7 @@ export function createSync(device: Device, backend: Backend): Sync {
       const queue = before.queue.filter((write) => !keys.has(write.idempotencyKey));
       const synced = withPages(before.synced, pages, since, now);
       const records = withQueue(synced, user, queue);
-      store.setState({ synced, cursor, syncedAt: now, queue, records, now, connection: 'live' });
+      store.setState({ synced, cursor, syncedAt: now, hasOlderToFetch, queue, records, now, connection: 'live' });
 
       try {
         const saved = since && !before.hasStorageTrouble ? before.synced : undefined;

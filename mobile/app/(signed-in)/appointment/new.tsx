@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useLocalSearchParams } from 'expo-router';
-import { AppointmentForm } from '@/components/appointments/appointment-form';
+import { later } from '@/components/shell/later';
 import { useMay, useView } from '@/components/shell/use-device';
 import { MissingScreen } from '@/components/ui/empty-state';
+
+const AppointmentForm = later('AppointmentForm');
 
 export default function NewAppointmentRoute(): ReactNode {
   const { petId, after = '' } = useLocalSearchParams<{ petId: string; after?: string }>();

@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { DocumentScreen } from '@/components/documents/document-screen';
+import { later } from '@/components/shell/later';
 import { useDevice } from '@/components/shell/use-device';
 import { MissingScreen } from '@/components/ui/empty-state';
+
+const DocumentScreen = later('DocumentScreen');
 
 export default function DocumentRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

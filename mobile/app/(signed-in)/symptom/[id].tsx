@@ -1,8 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useEditableEntry } from '@/components/pets/use-authorship';
-import { SymptomForm } from '@/components/symptoms/symptom-form';
+import { later } from '@/components/shell/later';
 import { MissingScreen } from '@/components/ui/empty-state';
+
+const SymptomForm = later('SymptomForm');
 
 export default function EditSymptomRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useDevice, useMay } from '@/components/shell/use-device';
 import { MissingScreen } from '@/components/ui/empty-state';
-import { SymptomForm } from '@/components/symptoms/symptom-form';
+import { later } from '@/components/shell/later';
+
+const SymptomForm = later('SymptomForm');
 
 export default function NewSymptomRoute(): ReactNode {
   const { petId, type } = useLocalSearchParams<{ petId: string; type?: string }>();

@@ -2,8 +2,10 @@ import { routinesFor } from '@pet-care/core';
 import type { ReactNode } from 'react';
 import { useLocalSearchParams } from 'expo-router';
 import { useMay, useView } from '@/components/shell/use-device';
-import { TaskForm } from '@/components/tasks/task-form';
+import { later } from '@/components/shell/later';
 import { MissingScreen } from '@/components/ui/empty-state';
+
+const TaskForm = later('TaskForm');
 
 export default function NewTaskRoute(): ReactNode {
   const { petId, routine } = useLocalSearchParams<{ petId: string; routine?: string }>();

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useLocalSearchParams } from 'expo-router';
 import { useMay, useView } from '@/components/shell/use-device';
-import { RoutinePicker } from '@/components/tasks/routine-picker';
+import { later } from '@/components/shell/later';
 import { MissingScreen } from '@/components/ui/empty-state';
+
+const RoutinePicker = later('RoutinePicker');
 
 export default function RoutineRoute(): ReactNode {
   const { petId } = useLocalSearchParams<{ petId: string }>();

@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useEditableEntry } from '@/components/pets/use-authorship';
 import { MissingScreen } from '@/components/ui/empty-state';
-import { WeightForm } from '@/components/weights/weight-form';
+import { later } from '@/components/shell/later';
+
+const WeightForm = later('WeightForm');
 
 export default function EditWeightRoute(): ReactNode {
   const { id, unit } = useLocalSearchParams<{ id: string; unit?: string }>();

@@ -2,7 +2,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useDevice, useMay } from '@/components/shell/use-device';
 import { MissingScreen } from '@/components/ui/empty-state';
-import { WeightForm } from '@/components/weights/weight-form';
+import { later } from '@/components/shell/later';
+
+const WeightForm = later('WeightForm');
 
 export default function NewWeightRoute(): ReactNode {
   const { petId, unit } = useLocalSearchParams<{ petId: string; unit?: string }>();

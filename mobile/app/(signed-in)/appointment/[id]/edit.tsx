@@ -1,9 +1,11 @@
 import { mayChangeEntry } from '@pet-care/core';
 import type { ReactNode } from 'react';
 import { useLocalSearchParams } from 'expo-router';
-import { AppointmentForm } from '@/components/appointments/appointment-form';
+import { later } from '@/components/shell/later';
 import { useView } from '@/components/shell/use-device';
 import { MissingScreen } from '@/components/ui/empty-state';
+
+const AppointmentForm = later('AppointmentForm');
 
 export default function EditAppointmentRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useLocalSearchParams } from 'expo-router';
-import { AppointmentDetail } from '@/components/appointments/appointment-detail';
+import { later } from '@/components/shell/later';
 import { useView } from '@/components/shell/use-device';
 import { MissingScreen } from '@/components/ui/empty-state';
+
+const AppointmentDetail = later('AppointmentDetail');
 
 export default function AppointmentRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

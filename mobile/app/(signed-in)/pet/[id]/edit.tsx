@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useLocalSearchParams } from 'expo-router';
-import { PetForm } from '@/components/pets/pet-form';
+import { later } from '@/components/shell/later';
 import { useMay, useView } from '@/components/shell/use-device';
 import { MissingScreen } from '@/components/ui/empty-state';
+
+const PetForm = later('PetForm');
 
 export default function EditPetRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useLocalSearchParams } from 'expo-router';
-import { PetDetail } from '@/components/pets/pet-detail';
+import { later } from '@/components/shell/later';
 import { useDevice } from '@/components/shell/use-device';
 import { MissingScreen } from '@/components/ui/empty-state';
+
+const PetDetail = later('PetDetail');
 
 export default function PetRoute(): ReactNode {
   const { id, part } = useLocalSearchParams<{ id: string; part?: string }>();

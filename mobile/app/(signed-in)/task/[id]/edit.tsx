@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { useLocalSearchParams } from 'expo-router';
 import { useMay, useView } from '@/components/shell/use-device';
-import { TaskForm } from '@/components/tasks/task-form';
+import { later } from '@/components/shell/later';
 import { MissingScreen } from '@/components/ui/empty-state';
+
+const TaskForm = later('TaskForm');
 
 export default function EditTaskRoute(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
