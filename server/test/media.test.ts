@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readFileSync, writeFileSync } from 'node:fs';
 import * as disk from 'node:fs/promises';
+import { Agent, request } from 'node:http';
 import { DAY, MOST_MEDIA_BYTES } from '@pet-care/core';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { sweepMedia } from '../src/media/sweep';
 import { startServer } from '../src/server';
 import { onEachDatabase } from './each-database';
@@ -75,6 +77,24 @@ onEachDatabase((server) => {
     }
     expect((await ann.request('POST', '/media')).body.field).toBe('householdId');
     expect(files()).toEqual([]);
+  });
+
+  test('a form that is only partly read leaves its connection free for the next request', async () => {
+    const { ann, household } = await setUp();
+    const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+    onTestFinished(() => agent.destroy());
+    const statusOfForm = async (...fields) => {
+      const form = new FormData();
+      for (const name of fields) form.append(name, new Blob([pdfFile({ bytes: 2_000_000 })]));
+      const encoded = new Response(form);
+      const headers = { authorization: `Bearer ${ann.token}`, 'content-type': encoded.headers.get('content-type') };
+      const sending = request(`${server.url}/media?householdId=${household.id}`, { method: 'POST', agent, headers });
+      const [response] = await once(sending.end(Buffer.from(await encoded.arrayBuffer())), 'response');
+      return response.resume().statusCode;
+    };
+    expect([await statusOfForm('photo'), await statusOfForm('file', 'file'), await statusOfForm('file')]).toEqual([
+      400, 200, 200,
+    ]);
   });
 
   test('tries with one key store one file, and the key never takes other bytes', async () => {

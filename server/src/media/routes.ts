@@ -18,9 +18,14 @@ export const uploadQuery = z.object({ householdId: field.id, key: field.id.optio
 async function readUploadedFile(request: FastifyRequest): Promise<Buffer> {
   if (Number(request.headers['content-length']) > MOST_FORM_BYTES) throw fileTooLarge();
   const noFile = (): Error => badInput('file', 'Send one whole file as multipart form data, in the field "file".');
-  const part = await request.file().catch(() => undefined);
-  if (part?.fieldname !== 'file') throw noFile();
-  return part.toBuffer().catch(() => Promise.reject(part.file.truncated ? fileTooLarge() : noFile()));
+  try {
+    const part = await request.file().catch(() => undefined);
+    if (part?.fieldname !== 'file') throw noFile();
+    return await part.toBuffer().catch(() => Promise.reject(part.file.truncated ? fileTooLarge() : noFile()));
+  } finally {
+    // The parser waits for each part to be read, and the connection's next request would wait behind it.
+    request.raw.unpipe().resume();
+  }
 }
 
 export function mediaRoutes(app: FastifyInstance, services: Services): void {
