@@ -57,6 +57,15 @@ describe.each(DATABASES)('with a 7-day trial and free purchases, on %s', (databa
     expect(await ben.post(`/dose-events/${(await dosesOn(TODAY))[0].id}/taken`)).toMatchObject({ status: 'taken' });
   });
 
+  test('someone whose trial has ended can make a household, and try that again', async () => {
+    const ann = await server.signIn('Ann');
+    wait(7 * DAY);
+    const household = { id: randomUUID(), name: 'Home', timeZone: 'UTC' };
+    const made = await ann.post('/households', household);
+    expect(await ann.post('/households', household)).toEqual(made);
+    expect((await ann.request('POST', '/households', { ...household, name: 'Other' })).status).toBe(409);
+  });
+
   test('an expired household takes nobody in, and keeps nobody in', async () => {
     const { ann, ben, household } = await setUpHousehold(server);
     const cy = await invite(ann, household, await server.signIn('Cy'));

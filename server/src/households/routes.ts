@@ -24,6 +24,7 @@ export function householdRoutes(app: FastifyInstance, services: Services): void 
 
   serveCommand(app, services, 'createHousehold', {
     locate: locateHousehold,
+    evenIfExpired: true,
     async admit(write, changes, id) {
       const [stored, made] = [write.records.households[id], changes.households![0]!];
       if (isRepeat(stored, made)) return false;

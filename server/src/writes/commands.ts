@@ -29,6 +29,7 @@ import { writeToHousehold, type Place, type Write } from './transaction';
 
 export interface Serving<Body> {
   locate(id: string, body: Body): Promise<Place>;
+  evenIfExpired?: boolean;
   /** Whether `load` gives all that the decision needs of the pet. Otherwise its medications and tasks are loaded. */
   loadsOwn?: boolean;
   /** What the decision needs besides the household. */
@@ -96,6 +97,7 @@ export function serveCommand<Name extends CommandName>(
         await saveChanges(write, changes);
         return serving.reply(withChanges(records, changes), id, now);
       },
+      serving,
     );
   };
   app.route({ method, url: path, handler });
