@@ -5,6 +5,7 @@ import {
   mayHearFromOthers,
   plainAlarm,
   planAlarms,
+  settlingAction,
   soundsInUse,
   stillWanted,
   withDistinctHashes,
@@ -28,6 +29,9 @@ export interface AlarmKeeper {
   restamp(): void;
   /** Has the next match silence these doses before it does anything else. */
   noteSettled(doseIds: string[]): void;
+  /** Removes the last match's alarms whose doses are all settled. It asks the system nothing first, so it goes at once. */
+  silenceSettled(): void;
+  hasMatched(): boolean;
   /** Sets an alarm as a dose's would be set, a few seconds ahead. */
   ringTest(): Promise<void>;
 }
@@ -48,8 +52,21 @@ export function createAlarmKeeper(device: Device): AlarmKeeper {
   let knownAt: number | null = null;
   let mustRearm = false;
   let settledIds: string[] = [];
+  let matched: Pick<Alarm, 'id' | 'doseIds'>[] | undefined;
+  let silencing: Promise<void> | undefined;
+
+  function silenceSettled(): void {
+    const { doseEvents } = store.getState().records;
+    const isSettled = (id: string): boolean => !!settlingAction(doseEvents[id]?.actions ?? []);
+    const needless = matched?.filter(({ doseIds }) => doseIds.length > 0 && doseIds.every(isSettled)) ?? [];
+    if (needless.length === 0) return;
+    matched = matched?.filter((alarm) => !needless.includes(alarm));
+    // The match that follows makes up for a failure.
+    silencing = alarms.remove(needless.map(({ id }) => id)).catch(() => undefined);
+  }
 
   async function matchAlarms(): Promise<void> {
+    await silencing;
     for (const doseId of settledIds.splice(0)) await ports.push.cancelNags(doseId);
     const [findings, scheduled, displayed] = await Promise.all([
       alarms.inspect(soundsInUse(store.getState().preferences.alarms)),
@@ -67,6 +84,7 @@ export function createAlarmKeeper(device: Device): AlarmKeeper {
     const budget = alarms.budget - past.filter((alarm) => late.includes(alarm)).length;
     const pastIds = past.filter(({ at }) => at <= now).map(({ id }) => id);
     const plan = withDistinctHashes(planAlarms({ ...situation, budget, knownAt, deviceZone }), pastIds);
+    matched = [...past, ...plan];
     update(device, { alarmFindings: findings, alarmsSetUntil: plan.find(({ kind }) => kind === 'cover')?.at ?? null });
 
     let hasAlarmTrouble = false;
@@ -114,6 +132,8 @@ export function createAlarmKeeper(device: Device): AlarmKeeper {
     rearmAll: () => void (mustRearm = true),
     restamp: () => void (knownAt = null),
     noteSettled: (doseIds) => void (settledIds = [...settledIds, ...doseIds]),
+    silenceSettled,
+    hasMatched: () => !!matched,
 
     async ringTest() {
       const words = { title: 'Test reminder', body: 'Reminders can ring on this device.' };

@@ -1,5 +1,6 @@
 // Follows the device's state: listens to the server while it can, and plans again when the alarms may be out of date.
 import { MINUTE, affectsAlarms } from '@pet-care/core';
+import type { AlarmKeeper } from './alarm-keeper';
 import type { Device, DeviceState } from './device';
 import type { ChangeFeed, Listening } from './ports';
 
@@ -20,7 +21,7 @@ const needsMatch = (state: DeviceState, before: DeviceState): boolean =>
   periodOf(state) !== periodOf(before) ||
   state.needsSignIn !== before.needsSignIn;
 
-export function watchDevice({ ports, store }: Device, feed: ChangeFeed, match: () => Promise<void>): void {
+export function watchDevice({ ports, store }: Device, feed: ChangeFeed, { match, silenceSettled }: AlarmKeeper): void {
   let matchTimer: ReturnType<typeof setTimeout> | undefined;
   store.subscribe((state, before) => {
     const [listening, was] = [listeningOf(state), listeningOf(before)];
@@ -32,6 +33,8 @@ export function watchDevice({ ports, store }: Device, feed: ChangeFeed, match: (
 
     if (!state.isOpen) {
       clearTimeout(matchTimer);
+      // Before what was learned is even saved, because the system may freeze a closed app at any point.
+      if (state.records.doseEvents !== before.records.doseEvents) silenceSettled();
       if (state.isStayingConnected && needsMatch(state, before)) void match();
     } else if (needsMatch(state, before)) {
       clearTimeout(matchTimer);

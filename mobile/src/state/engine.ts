@@ -61,6 +61,8 @@ export function createEngine(ports: Ports): Engine {
 
   async function sync(): Promise<boolean> {
     await account.load();
+    // A closed app must know its alarms before it hears anything, to silence them in one step.
+    if (!store.getState().isOpen && !keeper.hasMatched()) await keeper.match();
     await queue.flush();
     const isUpToDate = await changes.pull();
     if (!store.getState().isOpen) keeper.restamp();
@@ -68,7 +70,13 @@ export function createEngine(ports: Ports): Engine {
     return isUpToDate;
   }
 
-  const sendQueue = (): Promise<unknown> => queue.flush().then(changes.pull);
+  /** Alarms follow the records by themselves while the app is open, but it may close while an answer is on its way. */
+  async function matchIfClosed(): Promise<void> {
+    const { isOpen, isStayingConnected } = store.getState();
+    if (!isOpen && !isStayingConnected) await keeper.match();
+  }
+
+  const sendQueue = (): Promise<void> => queue.flush().then(changes.pull).then(matchIfClosed);
 
   const submitAndSend: typeof queue.submit = async (build) => {
     await queue.submit(build);
@@ -93,13 +101,14 @@ export function createEngine(ports: Ports): Engine {
     );
     keeper.noteSettled(settled.map(({ id }) => id));
     if (waiting.length > 0) void sendQueue();
+    await matchIfClosed();
   });
 
   const feed: ChangeFeed = async (waitSeconds, signal) => {
     if (store.getState().queue.length > LONG_QUEUE) await queue.flush();
     return changes.feed(waitSeconds, signal);
   };
-  watchDevice(device, feed, keeper.match);
+  watchDevice(device, feed, keeper);
 
   /** Messages name pets and people too, so they leave the screen with the alarms. */
   const fallSilent = (): Promise<void> => keeper.match().then(ports.alarms.clear);
