@@ -1,7 +1,8 @@
 // A live invite: its code, its QR code and the ways to pass it on.
 import { describeMoment, inviteLink, type Household, type Invite } from '@pet-care/core';
-import { Suspense, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import QrCode from 'react-native-qrcode-svg';
 import { useView } from '@/components/shell/use-device';
 import { Button, IconButton } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
@@ -12,7 +13,6 @@ import { serverAddress } from '@/lib/server-address';
 import { sharing } from '@/lib/share-text';
 import { engine } from '@/state/current-engine';
 import { PALETTES, corner } from '@/theme';
-import { QrCode } from './qr-code';
 
 const QR_SIZE = 196;
 
@@ -31,9 +31,7 @@ export function InviteCode({ household, invite }: { household: Household; invite
       <Column gap="xs" style={styles.centre}>
         <View accessible role="img" aria-label="QR code of the invite" style={styles.picture}>
           {/* Dark on light in both themes, which is what scanners expect. */}
-          <Suspense>
-            <QrCode value={link} size={QR_SIZE} quietZone={24} color={PALETTES.light.ink} />
-          </Suspense>
+          <QrCode value={link} size={QR_SIZE} quietZone={24} color={PALETTES.light.ink} />
         </View>
         <Row wrap gap="none" style={styles.code}>
           <Text look="display" selectable testID="invite-code" style={styles.letters}>

@@ -1,1 +1,0 @@
-export { default as QrCode } from 'react-native-qrcode-svg';
