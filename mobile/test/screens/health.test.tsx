@@ -28,3 +28,17 @@ test("a symptom takes the picked time in the household's zone", async () => {
     { type: 'coughing', severity: 1, occurredAt: '2027-02-10T11:15:00.000Z' },
   ]);
 });
+
+test('the timeline has no text outside a Text, which a phone refuses to draw', async () => {
+  const { phone, pet, ann } = await setUpHome();
+  await ann.post('/symptoms', { petId: pet.id, type: 'coughing', severity: 2, occurredAt: '2027-02-09T15:00:00Z' });
+  await require('@/state/current-engine').engine.sync();
+  const { screen } = await showScreens(phone, `/pet/${pet.id}?part=health`);
+  await screen.findByText('Moderate');
+
+  const looseText = ({ type, children }) =>
+    type === 'Text'
+      ? []
+      : (children ?? []).flatMap((child) => (typeof child === 'string' ? [child] : looseText(child)));
+  expect(looseText({ children: [screen.toJSON()].flat() })).toEqual([]);
+});

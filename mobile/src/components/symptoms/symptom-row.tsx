@@ -21,7 +21,6 @@ export function SymptomRow({ pet, symptom, zone }: { pet: Pet; symptom: Symptom;
   const label = signLabel(pet, symptom.type);
   return (
     <>
-      {' '}
       <ListRow
         title={label}
         leading={<Badge name={severity ? 'activity' : 'leaf'} tone={tone} size={BADGE} />}
