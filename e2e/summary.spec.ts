@@ -91,3 +91,30 @@ test('years of records break across pages between rows, and what people typed st
     expect(lines.join(' ')).toMatch(/^(\d+ \/ \d+ )?When Sign Severity Note \d+ \w+ \d{4}, /);
   }
 });
+
+test('a new device fetches its older records before exporting, or says that it could not', async ({
+  server,
+  signIn,
+  profiles,
+}) => {
+  const { ann, pet } = await setUpPet(server);
+  await addHealthHistory(server, ann, pet, { count: 300 });
+  // Only the first page of the first sync gets through.
+  const { open } = profiles;
+  profiles.open = async (options) => {
+    const context = await open(options);
+    await context.route(/\/sync\?.*since=/, (route) => route.abort());
+    return context;
+  };
+  const page = await signIn(ann);
+  await page.goto(`${server.url}/pet/${pet.id}`);
+  const missing = 'Older weights and symptoms may be missing';
+
+  expect((await exportFrom(page)).html).toContain(missing);
+  await expect(page.getByText(missing)).toBeVisible();
+
+  await page.context().unrouteAll();
+  const { html } = await exportFrom(page);
+  expect(html).toContain('300 weights');
+  expect(html).not.toContain(missing);
+});

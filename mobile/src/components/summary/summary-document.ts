@@ -27,6 +27,8 @@ import {
 import { markup, table, typed, type Content } from './markup';
 import { STYLES, chartPicture } from './paper';
 
+export const INCOMPLETE = 'Older weights and symptoms may be missing';
+
 const WEIGHTS_LISTED = 8;
 const NAME_LENGTH = 40;
 
@@ -117,8 +119,7 @@ const asFileName = (name: string): string =>
 export function summaryDocument(
   records: Records,
   pet: Pet,
-  preferredUnit: WeightUnit,
-  now: number,
+  { preferredUnit, now, isIncomplete }: { preferredUnit: WeightUnit; now: number; isIncomplete: boolean },
 ): { name: string; html: string } {
   const zone = zoneOf(records, pet.householdId);
   const today = dateAt(now, zone);
@@ -133,7 +134,8 @@ export function summaryDocument(
 <title>${name}</title><style>${STYLES}</style></head>
 <body><header><p class="quiet">Health summary, ${formatDate(today, 'D MMMM YYYY')}</p><h1>${typed(pet.name)}</h1>
 <p>${facts.map(([, value], index) => [index > 0 && ' · ', typed(value)])}</p>
-<p class="disclaimer">${DISCLAIMER}</p></header>
+<p class="disclaimer">${DISCLAIMER}</p>
+${isIncomplete && markup`<p class="severe">${INCOMPLETE}: they had not all reached this device.</p>`}</header>
 ${sections}</body></html>`;
   return { name, html: source };
 }
