@@ -36,6 +36,8 @@ test('a rabbit is offered its own signs, with the rest behind a search, and a mo
   await expect(warning(page, 'Not saved. Choose what you noticed.')).toBeVisible();
   await expect(page.getByRole('radio', { name: 'Vomiting' })).toHaveCount(0);
   await button(page, 'More signs').click();
+  await field(page, 'Search').fill('zoomies');
+  await expect(page.getByRole('radio')).toHaveText(['Something else']);
   await field(page, 'Search').fill(' VOM');
   await choose(page, 'Vomiting');
   await choose(page, 'Severe');

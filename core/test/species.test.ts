@@ -165,6 +165,15 @@ test('grams are used for small kinds and small young, but not for giants', () =>
   expect([inGrams('dog'), inGrams('cat', 4200), inGrams('snake', 12_000)]).toEqual([false, false, false]);
 });
 
+test('a search takes plurals and either spelling', () => {
+  const found = ['budgies', 'guinea pigs', 'finches', 'canaries', 'chickens'].map(
+    (typed) => core.searchKinds(typed)[0],
+  );
+  expect(found).toEqual(['budgie', 'guinea_pig', 'finch', 'canary', 'hen']);
+  expect(core.searchKinds('african gray')).toEqual(['parrot']);
+  expect([core.matchesTyped('Diarrhea', 'diarrhoe'), core.matchesTyped('Moult', 'molt')]).toEqual([true, true]);
+});
+
 test('a search ignores case, accents, spacing and word order', () => {
   expect(core.searchKinds('  PARAKEET ')).toEqual(['budgie']);
   expect(core.searchKinds('chinchilla')).toEqual(['chinchilla', 'rabbit']);

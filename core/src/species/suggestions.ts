@@ -9,10 +9,17 @@ const wordsOf = (text: string): string[] =>
     .split(/[\s_,.-]+/)
     .filter(Boolean);
 
-/** Each typed word begins a word of the name, in any order. */
+const OTHER_SPELLINGS = new Map(
+  Object.entries({ colour: 'color', diarrhea: 'diarrhoea', grey: 'gray', moult: 'molt' }),
+);
+
+const isPluralOf = (word: string, typed: string): boolean =>
+  [`${word}s`, `${word}es`, word.replace(/y$/, 'ies')].includes(typed);
+
+/** Each typed word begins a word of the name, or is its plural, in any order. */
 export function matchesTyped(name: string, typed: string): boolean {
-  const words = wordsOf(name);
-  return wordsOf(typed).every((start) => words.some((word) => word.startsWith(start)));
+  const words = wordsOf(name).flatMap((word) => [word, OTHER_SPELLINGS.get(word) ?? word]);
+  return wordsOf(typed).every((start) => words.some((word) => word.startsWith(start) || isPluralOf(word, start)));
 }
 
 /** Kinds called that come first, then kinds with a breed called that. */

@@ -16,7 +16,9 @@ export function SignField({ pet }: { pet: Pet }): ReactNode {
   const [search, setSearch] = useState('');
   const { own, events, more } = signsFor(pet);
   const isChosen = ({ type }: Sign): boolean => type === field.value;
-  const isSought = ({ label }: Sign): boolean => matchesTyped(label, search);
+  const isMatch = ({ label }: Sign): boolean => matchesTyped(label, search);
+  const isUnknown = ![...own, ...events, ...more].some(isMatch);
+  const isSought = (sign: Sign): boolean => (isUnknown ? sign.type === 'other' : isMatch(sign));
   const listed = {
     chosen: [own, events, more].map((signs) => signs.filter(isChosen)),
     usual: [own, events, more.filter(isChosen)],
@@ -51,7 +53,9 @@ export function SignField({ pet }: { pet: Pet }): ReactNode {
         {shown === 'chosen' && <Button label="Change" look="link" compact onPress={() => setShown('usual')} />}
       </Row>
       {shown === 'usual' && <Button label="More signs" icon="search" look="link" onPress={() => setShown('all')} />}
-      {listed.flat().length === 0 && <Caption>No sign has that name. Choose “Something else” and add a note.</Caption>}
+      {shown === 'all' && isUnknown && (
+        <Caption>No sign has that name. Choose “Something else” and add a note.</Caption>
+      )}
     </Field>
   );
 }
