@@ -120,3 +120,10 @@ test('a member changes only their own, and a sitter only reads', async ({ server
   await expect(text(sitter, 'Nothing coming up')).toBeVisible();
   await expect(button(sitter, 'Add appointment')).toHaveCount(0);
 });
+
+test('a visit that falls on another day here names that day', async ({ server, signIn }) => {
+  const { ann, pet } = await setUpPet(server);
+  await ann.post('/appointments', { ...visit, petId: pet.id, startsAt: '2030-03-09T07:30:00Z' });
+  const page = await signIn(ann, { timezoneId: 'America/Los_Angeles' });
+  await expect(text(page, 'Sat 9 Mar at 07:30 (Fri 23:30 here)')).toBeVisible();
+});

@@ -95,3 +95,11 @@ test('a sheet is as tall as its content and ends at the bottom of the window', a
   await page.keyboard.press('Escape');
   await expect(sheet(page)).toHaveCount(0);
 });
+
+test("a traveller recording an earlier dose is told that the time is the household's", async ({ server, signIn }) => {
+  const { ann } = await setUpHousehold(server);
+  const page = await signIn(ann, { timezoneId: 'Europe/Paris' });
+  await openDose(doseRow(page));
+  await choose(page, 'Earlier');
+  await expect(sheet(page)).toContainText('Times are in UTC.');
+});

@@ -25,9 +25,11 @@ function DateTile({ date, isPast }: { date: string; isPast: boolean }): ReactNod
   );
 }
 
-/** "14:30", with the time on this device where that differs from the household's. */
+/** "14:30", with the time on this device where that differs from the household's, and the day if that does too. */
 export function timeInBothZones(instant: number, zone: string): string {
   const [time, timeHere] = [timeAt(instant, zone), timeAt(instant, engine.timeZone())];
+  const dateHere = dateAt(instant, engine.timeZone());
+  if (dateHere !== dateAt(instant, zone)) return `${time} (${formatDate(dateHere, 'ddd')} ${timeHere} here)`;
   return time === timeHere ? time : `${time} (${timeHere} here)`;
 }
 

@@ -20,8 +20,9 @@ import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { FormChoice, FormPicker, FormText } from '@/components/ui/form-fields';
 import { Row } from '@/components/ui/layout';
-import { ErrorText } from '@/components/ui/text';
+import { Caption, ErrorText } from '@/components/ui/text';
 import { failureMessage } from '@/components/ui/toast-store';
+import { engine } from '@/state/current-engine';
 import { NOT_ADVICE, cautionAt, recordGiving, skipDose, warnedOf } from './dose-flows';
 
 const WHEN = [
@@ -71,6 +72,7 @@ export function RecordForm({ dose }: { dose: Dose }): ReactNode {
           <FormPicker name="time" mode="time" label="Time" grow />
         </Row>
       )}
+      <Caption>{values.when === 'earlier' && zone !== engine.timeZone() && `Times are in ${zone}.`}</Caption>
       <FormText name="note" label="Note (optional)" placeholder="Spat out, refused…" />
       {caution && (
         <Banner
