@@ -62,6 +62,8 @@ const isHeld =
 
 export function createSync(device: Device, backend: Backend): Sync {
   const { ports, store } = device;
+  /** Writes that are done, and stay saved until the copy that holds them is. */
+  let stillSaved: QueuedWrite[] = [];
 
   async function fetchPage(since: string | undefined, waitSeconds = 0, signal?: AbortSignal): Promise<SyncPage> {
     const path = `/sync?wait=${waitSeconds}${since ? `&since=${since}` : ''}`;
@@ -96,7 +98,7 @@ export function createSync(device: Device, backend: Backend): Sync {
         ...pages.flatMap((page) => page.appliedWrites),
         ...covered.map((write) => write.idempotencyKey),
       ]);
-      const done = before.queue.filter((write) => keys.has(write.idempotencyKey));
+      stillSaved = [...stillSaved, ...before.queue.filter((write) => keys.has(write.idempotencyKey))];
       const queue = before.queue.filter((write) => !keys.has(write.idempotencyKey));
       const synced = withPages(before.synced, pages, since, now);
       const records = withQueue(synced, user, queue);
@@ -105,7 +107,8 @@ export function createSync(device: Device, backend: Backend): Sync {
       try {
         const saved = since && !before.hasStorageTrouble ? before.synced : undefined;
         await saveCopy(ports.storage, userId, saved, store.getState());
-        await forgetWrites(ports.storage, userId, done);
+        await forgetWrites(ports.storage, userId, stillSaved);
+        stillSaved = [];
         if (before.hasStorageTrouble) store.setState({ hasStorageTrouble: false });
       } catch {
         store.setState({ hasStorageTrouble: true });
