@@ -148,3 +148,17 @@ test('where held requests fail, polling brings changes within the 5 s allowed', 
   await vi.waitFor(() => expect(device.dose(dose.id).status).toBe('taken'), 5000);
   device.kill();
 });
+
+test('a write that was confirmed while storage was full is not laid over the records after a restart', async () => {
+  const { a, medication } = await twoPeople();
+  a.isOffline = true;
+  await a.engine.submit({ name: 'refillMedication', id: medication.id, body: { doses: 30 } });
+  await a.sync();
+  Object.assign(a, { isOffline: false, isFull: true });
+  await a.sync();
+  a.isFull = false;
+  await a.sync();
+  a.isOffline = true;
+  await a.restart();
+  expect([a.stock(), a.state().queue]).toEqual([40, []]);
+});
