@@ -34,7 +34,7 @@ test.each([
   ['Blood panel 3/2027', 'Blood panel 3 2027.pdf'],
   ['../..', 'Document.pdf'],
   ['Прививка 🐕\n"A"', 'Прививка 🐕 A.pdf'],
-  ['🐕'.repeat(61), `${'🐕'.repeat(60)}.pdf`],
+  ['🐕'.repeat(51), `${'🐕'.repeat(50)}.pdf`],
 ])('a copy of %j is named %j', (title, name) => {
   expect(fileNameFor({ title, mimeType: 'application/pdf' } as never)).toBe(name);
 });

@@ -41,8 +41,10 @@ export const titleFromFileName = (name: string): string =>
     .trim()
     .slice(0, LONGEST_TITLE);
 
-/** A name that any file system takes, for a copy that leaves the app. 60 characters of any script fit in 255 bytes. */
-export function fileNameFor({ title, mimeType }: PetDocument): string {
-  const words = title.replace(/[\\/:*?"<>|%#.\p{Cc}\p{Cs}\s]+/gu, ' ');
-  return `${[...words].slice(0, 60).join('').trim() || 'Document'}.${mimeType.split('/')[1]}`;
-}
+/** Words that any file system takes as a name. 50 characters of any script leave room for an ending in 255 bytes. */
+export const asFileName = (words: string): string =>
+  [...words.replace(/[\\/:*?"<>|%#.\p{Cc}\p{Cs}\s]+/gu, ' ')].slice(0, 50).join('').trim();
+
+/** For a copy that leaves the app. */
+export const fileNameFor = ({ title, mimeType }: PetDocument): string =>
+  `${asFileName(title) || 'Document'}.${mimeType.split('/')[1]}`;
