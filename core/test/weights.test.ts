@@ -31,6 +31,10 @@ test.each([
   expect(readWeight(typed, unit)).toEqual({ grams });
 });
 
+test('kilograms typed into a form that is in grams are refused with the unit named', () => {
+  expect(readWeight('2,1', 'g')).toEqual({ problem: expect.stringMatching(/^That is 2,1 g\. Enter a weight from/) });
+});
+
 test.each([
   ['  ', 'Enter a weight.'],
   ['12,500 g', '"12,500" could mean 12.5 or 12500 g'],

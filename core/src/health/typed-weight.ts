@@ -17,7 +17,7 @@ const LONGEST = 40;
 const ONE_OR_TWO_PARTS = /^([^a-z]+)(?:([a-z]+)\.?(?:,?([^a-z]+)([a-z]+)\.?)?)?$/;
 
 const NOT_A_WEIGHT = { problem: 'Enter a weight such as 4.2, 35 g or 9 lb 4 oz.' };
-const OUT_OF_RANGE = { problem: 'Enter a weight from 0.01 to 150 kg (10 g to 330 lb).' };
+const RANGE = 'Enter a weight from 0.01 to 150 kg (10 g to 330 lb).';
 
 const unitNamed = (word: string): TypedUnit | undefined => UNIT_WORDS.find(([, words]) => words.test(word))?.[0];
 
@@ -51,7 +51,8 @@ export function readWeight(typed: string, chosenUnit: WeightUnit): WeightReading
   const meanings = meaningsOf(number);
   if (meanings.length === 0) return NOT_A_WEIGHT;
   const [value, other] = meanings.filter((meaning) => isStorableWeight(gramsOf(meaning)));
-  if (value === undefined) return OUT_OF_RANGE;
+  // A rabbit's form opens in grams, where 2.1 is refused though 2.1 kg is fine.
+  if (value === undefined) return { problem: word ? RANGE : `That is ${number.trim()} ${unit}. ${RANGE}` };
   if (other === undefined) return { grams: gramsOf(value) };
   return { problem: `"${number.trim()}" could mean ${value} or ${other} ${unit}. Type the one you mean.` };
 }
