@@ -3,7 +3,7 @@ import { alarms, onAlarmEvent } from '@/lib/alarms';
 import { newId, timeZone } from '@/lib/device';
 import { files } from '@/lib/files';
 import { createHttp } from '@/lib/http';
-import { claimSavedData, followLifecycle } from '@/lib/lifecycle';
+import { claimSavedData, followLifecycle, startScreens } from '@/lib/lifecycle';
 import { onReconnect } from '@/lib/network';
 import { createBackendPush } from '@/lib/push';
 import { serverAddress } from '@/lib/server-address';
@@ -31,5 +31,6 @@ onAlarmEvent(engine.onAlarmEvent);
 followLifecycle(engine);
 onReconnect(serverAddress, () => void engine.sync());
 
+const loaded = new Promise<void>((resolve) => engine.store.subscribe(({ phase }) => phase !== 'loading' && resolve()));
 // eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would run before the lines above
-require('expo-router/entry');
+startScreens(() => require('expo-router/entry'), loaded);

@@ -9,11 +9,19 @@ interface Props extends TextProps {
   colour?: Colour;
 }
 
+const LOOKS = StyleSheet.create(
+  Object.fromEntries(Object.entries(lettering).map(([look, style]) => [look, followingTextSize(style)])),
+);
+
 export function Text({ look = 'body', colour = 'ink', style, ...props }: Props): ReactNode {
   const palette = usePalette();
   const role = look === 'title' || look === 'heading' ? 'heading' : undefined;
-  const own = StyleSheet.flatten([lettering[look], { color: palette[colour] }, style]);
-  return <NativeText role={role} style={followingTextSize(own, props.maxFontSizeMultiplier)} {...props} />;
+  const { maxFontSizeMultiplier: mostTimes } = props;
+  const isUsualSize = !mostTimes && !StyleSheet.flatten(style)?.fontSize;
+  const looks = isUsualSize
+    ? [LOOKS[look], style]
+    : followingTextSize(StyleSheet.flatten([lettering[look], style]), mostTimes);
+  return <NativeText role={role} style={[{ color: palette[colour] }, looks]} {...props} />;
 }
 
 /** Small muted text. It draws nothing when it has nothing to say. */
