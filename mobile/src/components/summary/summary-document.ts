@@ -3,6 +3,7 @@ import {
   DISCLAIMER,
   ID_LABELS,
   activeMedicines,
+  asFileName,
   buildWeightChart,
   countSigns,
   dateAt,
@@ -30,7 +31,6 @@ import { STYLES, chartPicture } from './paper';
 export const INCOMPLETE = 'Older weights and symptoms may be missing';
 
 const WEIGHTS_LISTED = 8;
-const NAME_LENGTH = 40;
 
 interface Subject {
   records: Records;
@@ -111,10 +111,6 @@ const SECTIONS = {
   'Symptom log': symptomLog,
 };
 
-/** Without the characters that file systems and addresses give a meaning to. */
-const asFileName = (name: string): string =>
-  [...name.replace(/[^\p{L}\p{M}\p{N}'-]+/gu, ' ').trim()].slice(0, NAME_LENGTH).join('').trim() || 'Pet';
-
 /** `name` is for the file, and has no extension. */
 export function summaryDocument(
   records: Records,
@@ -123,7 +119,7 @@ export function summaryDocument(
 ): { name: string; html: string } {
   const zone = zoneOf(records, pet.householdId);
   const today = dateAt(now, zone);
-  const name = `${asFileName(pet.name)} health summary ${today}`;
+  const name = `${asFileName(pet.name) || 'Pet'} health summary ${today}`;
   const facts = petFacts(pet, today).about.filter(([, value]) => value);
   const sections = Object.entries(SECTIONS).map(
     ([title, write]) =>
