@@ -3,8 +3,9 @@ import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { guardLeaving } from '@/lib/leaving';
 import { Button } from './button';
-import { Screen } from './screen';
+import { Screen, goBack } from './screen';
 import { ask } from './question';
 import { ErrorText } from './text';
 import { failureMessage } from './toast-store';
@@ -46,6 +47,7 @@ export function FormScreen<Values extends FieldValues, Output>({
     };
     if (await ask(question)) navigation.dispatch(data.action);
   });
+  useEffect(() => (isDirty && !leave ? guardLeaving(goBack) : undefined), [isDirty, leave]);
   useEffect(() => leave?.(), [leave]);
 
   const submit = form.handleSubmit(async (output) => {
