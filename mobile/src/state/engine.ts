@@ -154,7 +154,9 @@ export function createEngine(ports: Ports): Engine {
 
     async signIn(idToken, nonce) {
       await account.load();
+      const previous = activeUser(device);
       await account.signIn(idToken, nonce);
+      if (previous && previous.id !== activeUser(device)?.id) await fallSilent();
       await sync();
     },
 

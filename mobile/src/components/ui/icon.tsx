@@ -26,8 +26,6 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Dog from 'lucide-react-native/icons/dog';
 import Droplet from 'lucide-react-native/icons/droplet';
 import Egg from 'lucide-react-native/icons/egg';
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import Feather from 'lucide-react-native/icons/feather';
 import File from 'lucide-react-native/icons/file';
 import FileText from 'lucide-react-native/icons/file-text';
 import Fish from 'lucide-react-native/icons/fish';
@@ -38,7 +36,6 @@ import House from 'lucide-react-native/icons/house';
 import Image from 'lucide-react-native/icons/image';
 import Info from 'lucide-react-native/icons/info';
 import Leaf from 'lucide-react-native/icons/leaf';
-import Lightbulb from 'lucide-react-native/icons/lightbulb';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Lock from 'lucide-react-native/icons/lock';
 import LogOut from 'lucide-react-native/icons/log-out';
@@ -51,8 +48,6 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Pill from 'lucide-react-native/icons/pill';
 import Play from 'lucide-react-native/icons/play';
 import Plus from 'lucide-react-native/icons/plus';
-import Printer from 'lucide-react-native/icons/printer';
-import QrCode from 'lucide-react-native/icons/qr-code';
 import Rabbit from 'lucide-react-native/icons/rabbit';
 import Rat from 'lucide-react-native/icons/rat';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -63,12 +58,10 @@ import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
 import Share from 'lucide-react-native/icons/share';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Sparkles from 'lucide-react-native/icons/sparkles';
 import Squirrel from 'lucide-react-native/icons/squirrel';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Sunrise from 'lucide-react-native/icons/sunrise';
 import Syringe from 'lucide-react-native/icons/syringe';
-import Thermometer from 'lucide-react-native/icons/thermometer';
 import Trash from 'lucide-react-native/icons/trash';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
@@ -79,9 +72,6 @@ import User from 'lucide-react-native/icons/user';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import Utensils from 'lucide-react-native/icons/utensils';
-import Volume2 from 'lucide-react-native/icons/volume-2';
-import Wifi from 'lucide-react-native/icons/wifi';
-import Worm from 'lucide-react-native/icons/worm';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -118,8 +108,6 @@ const ICONS = {
   dog: Dog,
   droplet: Droplet,
   egg: Egg,
-  externalLink: ExternalLink,
-  feather: Feather,
   file: File,
   fileText: FileText,
   fish: Fish,
@@ -130,7 +118,6 @@ const ICONS = {
   image: Image,
   info: Info,
   leaf: Leaf,
-  lightbulb: Lightbulb,
   listChecks: ListChecks,
   lock: Lock,
   logOut: LogOut,
@@ -143,8 +130,6 @@ const ICONS = {
   pill: Pill,
   play: Play,
   plus: Plus,
-  printer: Printer,
-  qrCode: QrCode,
   rabbit: Rabbit,
   rat: Rat,
   refreshCw: RefreshCw,
@@ -155,12 +140,10 @@ const ICONS = {
   settings: Settings,
   share: Share,
   shieldCheck: ShieldCheck,
-  sparkles: Sparkles,
   squirrel: Squirrel,
   stethoscope: Stethoscope,
   sunrise: Sunrise,
   syringe: Syringe,
-  thermometer: Thermometer,
   trash: Trash,
   trendingDown: TrendingDown,
   trendingUp: TrendingUp,
@@ -171,9 +154,6 @@ const ICONS = {
   userPlus: UserPlus,
   users: Users,
   utensils: Utensils,
-  volume2: Volume2,
-  wifi: Wifi,
-  worm: Worm,
   x: X,
 };
 export type IconName = keyof typeof ICONS;
