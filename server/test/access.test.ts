@@ -92,5 +92,4 @@ onEachDatabase((server) => {
       expect((await ours.ann.request(method, path, body)).status, path).toBe(status);
     expect(await theirs.ann.get('/sync')).toEqual(before);
   });
-
 });

@@ -8,7 +8,8 @@ onEachDatabase((server) => {
   /** Every row of every table, with its encrypted text opened. */
   async function everythingStored() {
     const { db, cipher } = server.services;
-    const open = (_name, value) => (String(value).startsWith(`${cipher.keyId}.`) && typeof value === 'string' ? cipher.open(value) : value);
+    const open = (_name, value) =>
+      String(value).startsWith(`${cipher.keyId}.`) && typeof value === 'string' ? cipher.open(value) : value;
     let text = '';
     for (const { name } of await db.introspection.getTables()) {
       text += JSON.stringify(await db.selectFrom(name).selectAll().execute(), open);
@@ -74,8 +75,17 @@ onEachDatabase((server) => {
   test('a household made during the deletion is not left behind', async () => {
     const ann = await server.signIn('Ann');
     const create = () => ann.request('POST', '/households', { name: 'Late', timeZone: 'UTC' });
-    const replies = await Promise.all([create(), create(), ann.request('DELETE', '/account'), create(), create(), create()]);
+    const replies = await Promise.all([
+      create(),
+      create(),
+      ann.request('DELETE', '/account'),
+      create(),
+      create(),
+      create(),
+    ]);
     for (const { status } of replies) expect([200, 401]).toContain(status);
-    expect(await server.services.db.selectFrom('households').select('id').where('ownerId', '=', ann.id).execute()).toEqual([]);
+    expect(
+      await server.services.db.selectFrom('households').select('id').where('ownerId', '=', ann.id).execute(),
+    ).toEqual([]);
   });
 });

@@ -50,7 +50,8 @@ onEachDatabase((server) => {
   test("a member can leave and come back by invite, and the owner can't leave", async () => {
     const { ann, ben, household } = await setUpHousehold(server);
     const code = await ann.post(`/households/${household.id}/invite`, { role: 'sitter' });
-    const leave = async (person) => (await person.request('DELETE', `/households/${household.id}/members/${person.id}`)).status;
+    const leave = async (person) =>
+      (await person.request('DELETE', `/households/${household.id}/members/${person.id}`)).status;
     expect([await leave(ann), await leave(ben), await leave(ben)]).toEqual([409, 200, 404]);
     await ben.post('/households/join', code);
     expect((await ben.get('/sync')).memberships).toContainEqual(

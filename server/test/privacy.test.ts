@@ -11,7 +11,13 @@ import { addDocument, filesOnDisk, pdfFile } from './sample-files';
 
 /** A second server on the same data, in a process of its own. `stop` resolves to all that it printed. */
 async function runCommand({ settings: { dataDir, databaseUrl = '', signIn } }) {
-  const env = { PORT: '0', DATA_DIR: dataDir, DATABASE_URL: databaseUrl, OIDC_ISSUER: signIn.issuer, GOOGLE_CLIENT_IDS: CLIENT_ID };
+  const env = {
+    PORT: '0',
+    DATA_DIR: dataDir,
+    DATABASE_URL: databaseUrl,
+    OIDC_ISSUER: signIn.issuer,
+    GOOGLE_CLIENT_IDS: CLIENT_ID,
+  };
   const child = spawn(process.execPath, ['--import', 'tsx', path.join(import.meta.dirname, '../src/cli.ts')], { env });
   onTestFinished(() => void child.kill());
   let output = '';
@@ -52,16 +58,29 @@ onEachDatabase((server) => {
     const { ann, pet, dosesOn } = await setUpHousehold(server, { title: 'Secret task', instructions: 'Secret steps' });
     const at = `${TODAY}T00:00:00Z`;
     const write = (route, body) => ann.post(route, { petId: pet.id, ...body }, { 'idempotency-key': route });
-    await ann.patch(`/pets/${pet.id}`, { name: 'Secret pet', legBand: 'Secret band', tattoo: 'Secret mark', notes: 'Secret notes' });
+    await ann.patch(`/pets/${pet.id}`, {
+      name: 'Secret pet',
+      legBand: 'Secret band',
+      tattoo: 'Secret mark',
+      notes: 'Secret notes',
+    });
     await write('/weights', { grams: 4200, measuredAt: at, note: 'Secret weight' });
     await write('/symptoms', { type: 'pain', severity: 1, occurredAt: at, note: 'Secret symptom' });
-    await write('/appointments', { type: 'vet', startsAt: at, title: 'Secret visit', clinic: 'Secret clinic', notes: 'Secret plan' });
+    await write('/appointments', {
+      type: 'vet',
+      startsAt: at,
+      title: 'Secret visit',
+      clinic: 'Secret clinic',
+      notes: 'Secret plan',
+    });
     await write(`/dose-events/${(await dosesOn(TODAY))[0].id}/skip`, { note: 'Secret reason' });
     await addDocument(server, ann, pet, pdfFile({ pages: ['Secret result'] }), { title: 'Secret document' });
     await (await server.signIn('Secret person')).post('/households', { name: 'Secret home', timeZone: 'UTC' });
 
     const { db } = server.services;
-    const files = readdirSync(server.settings.dataDir, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
+    const files = readdirSync(server.settings.dataDir, { recursive: true, withFileTypes: true }).filter((entry) =>
+      entry.isFile(),
+    );
     const stored = files.map(({ parentPath, name }) => readFileSync(path.join(parentPath, name), 'latin1'));
     for (const { name } of await db.introspection.getTables()) {
       stored.push(JSON.stringify(await db.selectFrom(name).selectAll().execute()));

@@ -7,9 +7,12 @@ async function addressOfBuild(isRelease, address) {
 
 afterEach(() => vi.unstubAllGlobals().unstubAllEnvs());
 
-test.each(['http://pets.example', 'pets.example', '', undefined])('a release build refuses the address %j', async (address) => {
-  await expect(addressOfBuild(true, address)).rejects.toThrow('HTTPS only');
-});
+test.each(['http://pets.example', 'pets.example', '', undefined])(
+  'a release build refuses the address %j',
+  async (address) => {
+    await expect(addressOfBuild(true, address)).rejects.toThrow('HTTPS only');
+  },
+);
 
 test('a release build takes HTTPS, and a development build takes HTTP too', async () => {
   expect(await addressOfBuild(true, ' https://pets.example/ ')).toBe('https://pets.example');

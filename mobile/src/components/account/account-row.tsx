@@ -15,4 +15,3 @@ export function AccountRow({ onPress }: { onPress?(): void }): ReactNode {
     />
   );
 }
-

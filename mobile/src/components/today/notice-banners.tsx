@@ -26,7 +26,10 @@ function Cover({ notice, userId }: { notice: Notice & { householdId: string }; u
   const { kind, title, body, householdId } = notice;
   const isOwner = useDevice(({ records }) => records.households[householdId]?.ownerId === userId);
   const renew = <Button label="Subscribe" look="plain" compact onPress={() => openSubscription(householdId)} />;
-  const look = kind === 'cover_ended' ? ({ tone: 'attention', icon: 'cloudOff' } as const) : ({ tone: 'sky', icon: 'clock' } as const);
+  const look =
+    kind === 'cover_ended'
+      ? ({ tone: 'attention', icon: 'cloudOff' } as const)
+      : ({ tone: 'sky', icon: 'clock' } as const);
   return <Banner {...look} title={title} message={body} trailing={isOwner && renew} />;
 }
 
