@@ -2,6 +2,9 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
+// Checkouts share one cache, and a DOM component's entry in it holds an absolute path.
+config.cacheVersion = __dirname;
+
 // zod's index pulls in its messages in some sixty languages. English is imported separately and stays.
 config.resolver.resolveRequest = (context, name, platform) =>
   name === '../locales/index.js' && /[\\/]zod[\\/]/.test(context.originModulePath)
