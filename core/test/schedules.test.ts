@@ -42,6 +42,7 @@ describe('clock changes', () => {
     const [away, atHome] = [home.alarms({ deviceZone: 'America/Chicago' }), home.alarms()];
     expect([...away, ...atHome].map((alarm) => alarm.at)).toEqual([at('2027-06-11T03:00Z'), at('2027-06-11T03:00Z')]);
     expect(away[0].body).toContain('Due at 20:00 (22:00 here)');
+    expect(home.alarms({ deviceZone: 'Europe/Berlin' })[0].body).toContain('Due at 20:00 (Fri 05:00 here)');
     expect(atHome[0].body).not.toContain('here');
   });
 

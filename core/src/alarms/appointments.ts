@@ -2,10 +2,10 @@
 import { APPOINTMENT_ALERT_HOURS, type Appointment } from '../records/appointment';
 import { zoneOf, type Records } from '../records/records';
 import { HOUR } from '../time/calendar';
-import { capitalise, describeDay } from '../time/wording';
+import { capitalise, describeDay, timeInBothZones } from '../time/wording';
 import { dateAt, formatDate } from '../time/zones';
 import { plainAlarm, type Alarm } from './alarm';
-import { excerpt, timeInBothZones } from './wording';
+import { excerpt } from './wording';
 
 export interface AppointmentRing {
   id: string;

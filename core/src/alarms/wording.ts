@@ -1,12 +1,11 @@
 // What the alarms for doses say.
-import { cautionFor, indexGivings, lastGiven } from '../doses/givings';
+import { cautionFor, lastGiven } from '../doses/givings';
 import { describeCaution, describeLastGiven, doseAmountInWords, doseHeading } from '../doses/wording';
 import { isExpired, isShared, zoneOf, type Records } from '../records/records';
 import { wordsFor } from '../records/task';
 import { remembered } from '../remembered';
 import { DAY, HOUR } from '../time/calendar';
-import { describeMoment, listInWords } from '../time/wording';
-import { timeAt } from '../time/zones';
+import { describeMoment, listInWords, timeInBothZones } from '../time/wording';
 import type { Alarm } from './alarm';
 import type { Selection, Slot } from './budget';
 import type { RingingDose } from './rings';
@@ -28,12 +27,6 @@ export interface Knowledge {
 export function excerpt(text: string | null): string | null {
   if (!text || text.length <= LONGEST_EXCERPT) return text;
   return `${text.slice(0, LONGEST_EXCERPT).replace(/[\uD800-\uDBFF]$/, '')}… (more in the app)`;
-}
-
-/** "08:00", or "08:00 (14:00 here)" on a phone that is away from home. */
-export function timeInBothZones(instant: number, homeZone: string, deviceZone: string): string {
-  const [atHome, here] = [timeAt(instant, homeZone), timeAt(instant, deviceZone)];
-  return atHome === here ? atHome : `${atHome} (${here} here)`;
 }
 
 const sharedHouseholds = remembered((records: Records): string[] =>
@@ -62,8 +55,8 @@ function linesForOne(
   at: number,
 ): unknown[] {
   const due = `Due at ${timeInBothZones(dueAt, zoneOf(records, dose.householdId), deviceZone)}`;
-  const caution = cautionFor(records, indexGivings(records), task, dose, at);
-  const last = at - now < DAY && lastGiven(indexGivings(records), task, dose);
+  const caution = cautionFor(records, task, dose, at);
+  const last = at - now < DAY && lastGiven(records, task, dose);
   // Further ahead, other doses will have come between, and "last given" would mislead.
   const isRecent = last && at - Date.parse(last.givenAt) < DAY;
   return [
@@ -77,7 +70,7 @@ function linesForOne(
 function linesForSeveral({ records, now }: Knowledge, { doses, at }: Slot): string[] {
   const names = doses.slice(0, MOST_NAMED_DOSES).map(({ dose, task }) => {
     // This alert has no Taken and opens Today, which warns too, so only the next day's are worked out.
-    const caution = at - now < DAY && cautionFor(records, indexGivings(records), task, dose, at);
+    const caution = at - now < DAY && cautionFor(records, task, dose, at);
     return (
       doseHeading(records, dose) +
       (caution ? ` (${describeLastGiven(records, caution.givings[0], at).replace('Last', 'too soon: last')})` : '')

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { decidingAction, secondReports } from '../doses/actions';
-import { cautionFor, indexGivings } from '../doses/givings';
+import { cautionFor } from '../doses/givings';
 import { alreadySettled } from '../doses/guard';
 import type {
   DoseAction,
@@ -72,7 +72,7 @@ function addGiving(situation: Situation, id: string, input: Taken, isSecondRepor
   const { records, now } = situation;
   const happenedAt = timeGiven(input, now);
   const details = (dose: DoseRecord): Partial<DoseAction> => {
-    const caution = cautionFor(records, indexGivings(records), records.tasks[dose.taskId]!, dose, happenedAt);
+    const caution = cautionFor(records, records.tasks[dose.taskId]!, dose, happenedAt);
     const unknown = caution?.givings.find(({ actionId }) => !input.warnedOf?.includes(actionId));
     if (!unknown) return { givenAt: toIso(happenedAt) };
     const { dose: other, ...giving } = unknown;

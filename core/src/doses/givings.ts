@@ -33,7 +33,7 @@ export function givingsOf(dose: DoseRecord): Giving[] {
   return givings;
 }
 
-export interface GivingIndex {
+interface GivingIndex {
   /** Newest first. */
   byTask: Map<string, Giving[]>;
   tasksOfMedication: Map<string, Set<string>>;
@@ -61,8 +61,9 @@ const indexOfTable = remembered((doses: Records['doseEvents']): GivingIndex => {
 const newestFirst = (a: Giving, b: Giving): number => (a.givenAt < b.givenAt ? 1 : -1);
 
 /** For each task of the dose's medicine, its other givings after `since`, and the last one before that. */
-function otherGivings(index: GivingIndex, task: Task, dose: DoseRecord, since: string): Giving[][] {
+function otherGivings(records: Records, task: Task, dose: DoseRecord, since: string): Giving[][] {
   if (!isMedicine(task)) return [];
+  const index = indexGivings(records);
   const taskIds = new Set(index.tasksOfMedication.get(dose.medicationId ?? '')).add(task.id);
   return [...taskIds].map((taskId) => {
     const found: Giving[] = [];
@@ -78,8 +79,8 @@ function otherGivings(index: GivingIndex, task: Task, dose: DoseRecord, since: s
 
 const END_OF_TIME = '9999';
 
-export function lastGiven(index: GivingIndex, task: Task, dose: DoseRecord): Giving | undefined {
-  return otherGivings(index, task, dose, END_OF_TIME).flat().sort(newestFirst)[0];
+export function lastGiven(records: Records, task: Task, dose: DoseRecord): Giving | undefined {
+  return otherGivings(records, task, dose, END_OF_TIME).flat().sort(newestFirst)[0];
 }
 
 function minimumGap(records: Records, task: Task, dose: DoseRecord, other: DoseRecord): number {
@@ -102,22 +103,16 @@ function caution(reason: Caution['reason'], causes: Giving[], at: number): Cauti
 }
 
 /** Why giving this dose at `at` deserves a second look. It never blocks. */
-export function cautionFor(
-  records: Records,
-  index: GivingIndex,
-  task: Task,
-  dose: DoseRecord,
-  at: number,
-): Caution | undefined {
+export function cautionFor(records: Records, task: Task, dose: DoseRecord, at: number): Caution | undefined {
   if (task.maxPerDay) {
-    const inLastDay = otherGivings(index, task, dose, toIso(at - DAY))
+    const inLastDay = otherGivings(records, task, dose, toIso(at - DAY))
       .flat()
       .filter((giving) => Date.parse(giving.givenAt) <= at && distance(giving, at) < DAY);
     if (inLastDay.length >= task.maxPerDay) return caution('daily_maximum', inLastDay, at);
   }
   // Each task's nearest giving on either side, so that one task's giving can't hide another's.
   const moment = toIso(at);
-  const tooNear = otherGivings(index, task, dose, moment)
+  const tooNear = otherGivings(records, task, dose, moment)
     .flatMap((givings) => givings.slice(givings.at(-1) && givings.at(-1)!.givenAt <= moment ? -2 : -1))
     .filter((giving) => distance(giving, at) < minimumGap(records, task, dose, giving.dose));
   return caution('too_soon', tooNear, at);

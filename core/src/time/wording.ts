@@ -1,6 +1,6 @@
 // Days, moments and lengths of time in words.
 import { DAY, HOUR, MINUTE, dateOfDay, dayOfDate } from './calendar';
-import { dayAt, formatDate, timeAt } from './zones';
+import { dateAt, dayAt, formatDate, timeAt } from './zones';
 
 export const WEEKDAY_NAMES = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'] as const;
 
@@ -32,6 +32,19 @@ export function describeMoment(instant: number | string, zone: string, now: numb
 /** The same with no leading "at" or "on", to follow "since" or "until". */
 export const describeBareMoment = (instant: number | string, zone: string, now: number): string =>
   describeMoment(instant, zone, now).replace(/^(at|on) /, '');
+
+/** On a device away from home: "14:00 here", or "Fri 23:30 here" if the day differs too. */
+export function timeHere(instant: number, homeZone: string, deviceZone: string): string | undefined {
+  const [time, date] = [timeAt(instant, deviceZone), dateAt(instant, deviceZone)];
+  if (date !== dateAt(instant, homeZone)) return `${formatDate(date, 'ddd')} ${time} here`;
+  return time === timeAt(instant, homeZone) ? undefined : `${time} here`;
+}
+
+/** "08:00", or "08:00 (14:00 here)". */
+export function timeInBothZones(instant: number, homeZone: string, deviceZone: string): string {
+  const here = timeHere(instant, homeZone, deviceZone);
+  return timeAt(instant, homeZone) + (here ? ` (${here})` : '');
+}
 
 export function describeDuration(length: number): string {
   if (length >= 2 * DAY) return plural(Math.floor(length / DAY), 'day');

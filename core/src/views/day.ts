@@ -10,7 +10,7 @@ import {
   newAsNeededDose,
   type Dose,
 } from '../doses/dose';
-import { cautionFor, indexGivings, lastGiven, type Caution, type Giving, type GivingIndex } from '../doses/givings';
+import { cautionFor, indexGivings, lastGiven, type Caution, type Giving } from '../doses/givings';
 import { settlingAction } from '../doses/actions';
 import type { DoseRecord } from '../records/dose';
 import type { Pet } from '../records/pet';
@@ -42,16 +42,11 @@ export interface DayView {
 /** Stands in for the id that an as-needed dose gets when it is recorded. */
 const UNRECORDED_SLOT = '00000000-0000-0000-0000-000000000000';
 
-export function doseRow(
-  records: Records,
-  dose: Dose,
-  now: number,
-  index: GivingIndex = indexGivings(records),
-): DoseRow {
+export function doseRow(records: Records, dose: Dose, now: number): DoseRow {
   const task = records.tasks[dose.taskId]!;
   const row = { dose, task, pet: records.pets[task.petId]! };
   if (dose.status === 'taken') return row;
-  return { ...row, lastGiven: lastGiven(index, task, dose), caution: cautionFor(records, index, task, dose, now) };
+  return { ...row, lastGiven: lastGiven(records, task, dose), caution: cautionFor(records, task, dose, now) };
 }
 
 function overdueDoses(records: Records, task: Task, today: number, now: number): Dose[] {
@@ -80,10 +75,10 @@ function settledOnDay(records: Records, dayOffset: number, now: number): DoseRec
 }
 
 /** A task's doses from earlier dates that were given today. */
-function givenLate(index: GivingIndex, task: Task, today: number, zone: string): DoseRecord[] {
+function givenLate(records: Records, task: Task, today: number, zone: string): DoseRecord[] {
   const startsAt = toIso(instantOn(today, '00:00', zone));
   const found: DoseRecord[] = [];
-  for (const { dose, givenAt } of index.byTask.get(task.id) ?? []) {
+  for (const { dose, givenAt } of indexGivings(records).byTask.get(task.id) ?? []) {
     if (givenAt < startsAt) break;
     if (dose.date < dateOfDay(today)) found.push(dose);
   }
@@ -104,7 +99,6 @@ export function buildDay(records: Records, dayOffset: number, now: number): DayV
   const doses = new Map<string, Dose>();
   const overdue: Dose[] = [];
   const asNeeded: Dose[] = [];
-  const index = indexGivings(records);
 
   for (const task of Object.values(records.tasks)) {
     const zone = zoneOf(records, task.householdId);
@@ -116,7 +110,7 @@ export function buildDay(records: Records, dayOffset: number, now: number): DayV
       if (isExpected || isSettled(dose)) doses.set(dose.id, dose);
     }
     if (dayOffset !== 0) continue;
-    for (const { id } of givenLate(index, task, today, zone)) doses.set(id, findDose(records, id, now)!);
+    for (const { id } of givenLate(records, task, today, zone)) doses.set(id, findDose(records, id, now)!);
     if (!running) continue;
 
     for (const plan of plannedDosesOn(task, today - 1)) {
@@ -135,7 +129,7 @@ export function buildDay(records: Records, dayOffset: number, now: number): DayV
 
   const rowsOf = (list: Dose[]): DoseRow[] =>
     list
-      .map((dose) => doseRow(records, dose, now, index))
+      .map((dose) => doseRow(records, dose, now))
       .filter(({ pet }) => !pet.archived)
       .sort(inRoundOrder);
   const view: DayView = { overdue: rowsOf(overdue), carriedOver: [], scheduled: [], asNeeded: rowsOf(asNeeded) };

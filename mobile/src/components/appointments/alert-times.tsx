@@ -1,9 +1,9 @@
 // When an appointment's two alerts ring, or that it is too late for them.
-import { APPOINTMENT_ALERT_HOURS, HOUR, dateAt, describeDay, zoneOf } from '@pet-care/core';
+import { APPOINTMENT_ALERT_HOURS, HOUR, dateAt, describeDay, timeInBothZones, zoneOf } from '@pet-care/core';
 import type { ReactNode } from 'react';
 import { useView } from '@/components/shell/use-device';
 import { Banner } from '@/components/ui/banner';
-import { timeInBothZones } from './appointment-row';
+import { engine } from '@/state/current-engine';
 
 const TITLES = ['No alerts left', 'One alert left', 'Everyone gets two alerts'];
 
@@ -22,7 +22,7 @@ export function AlertTimes({ startsAt, householdId }: { startsAt: number; househ
   }
   const alerts = APPOINTMENT_ALERT_HOURS.map((hours) => ({ hours, at: startsAt - hours * HOUR }));
   const lines = alerts.map(({ hours, at }) => {
-    const when = `${describeDay(dateAt(at, zone), dateAt(now, zone))} at ${timeInBothZones(at, zone)}`;
+    const when = `${describeDay(dateAt(at, zone), dateAt(now, zone))} at ${timeInBothZones(at, zone, engine.timeZone())}`;
     return `${hours} h before: ${at > now ? when : 'already past'}`;
   });
   const left = alerts.filter(({ at }) => at > now).length;

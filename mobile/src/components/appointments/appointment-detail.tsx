@@ -7,6 +7,7 @@ import {
   mayChangeEntry,
   nameOf,
   plural,
+  timeInBothZones,
   zoneOf,
   type Appointment,
   type Pet,
@@ -24,7 +25,6 @@ import { Screen, goBack } from '@/components/ui/screen';
 import { Caption, Text } from '@/components/ui/text';
 import { engine } from '@/state/current-engine';
 import { AlertTimes } from './alert-times';
-import { timeInBothZones } from './appointment-row';
 import { APPOINTMENT_TYPE_LOOKS } from './appointment-types';
 
 function describeDistance(days: number): string {
@@ -85,7 +85,7 @@ export function AppointmentDetail({ appointment, pet }: { appointment: Appointme
       <Card>
         <Fact
           name="When"
-          value={`${formatDate(dateAt(startsAt, zone), 'dddd D MMMM YYYY')} at ${timeInBothZones(startsAt, zone)}`}
+          value={`${formatDate(dateAt(startsAt, zone), 'dddd D MMMM YYYY')} at ${timeInBothZones(startsAt, zone, engine.timeZone())}`}
         />
         <Fact name="Clinic" value={appointment.clinic} />
         <Fact name="Notes" value={appointment.notes} />
@@ -96,19 +96,25 @@ export function AppointmentDetail({ appointment, pet }: { appointment: Appointme
           title={pet.name}
           detail={describePet(pet)}
           leading={<PetBadge pet={pet} size={48} />}
-          onPress={() => router.push(`/pet/${pet.id}?part=appointments`)}
+          onPress={() => router.navigate(`/pet/${pet.id}?part=appointments`)}
         />
       </ListCard>
       {!isComing && mayAdd && (
         <Button
           label="Book the next one"
           icon="calendarPlus"
-          onPress={() => router.push(`/appointment/new?petId=${pet.id}&after=${id}`)}
+          onPress={() => router.navigate(`/appointment/new?petId=${pet.id}&after=${id}`)}
         />
       )}
       {mayChangeEntry(records, 'appointments', appointment, userId) && (
         <Row wrap>
-          <Button label="Edit" icon="pencil" look="soft" grow onPress={() => router.push(`/appointment/${id}/edit`)} />
+          <Button
+            label="Edit"
+            icon="pencil"
+            look="soft"
+            grow
+            onPress={() => router.navigate(`/appointment/${id}/edit`)}
+          />
           <Button
             label="Delete"
             icon="trash"

@@ -39,7 +39,7 @@ export function AppointmentList({ pet }: { pet: Pet }): ReactNode {
     <Button
       label="Add appointment"
       icon="calendarPlus"
-      onPress={() => router.push(`/appointment/new?petId=${pet.id}`)}
+      onPress={() => router.navigate(`/appointment/new?petId=${pet.id}`)}
     />
   );
   return (

@@ -1,4 +1,4 @@
-import { capitalise, dateAt, describeDay, formatDate, timeAt, zoneOf, type Appointment } from '@pet-care/core';
+import { capitalise, dateAt, describeDay, formatDate, timeInBothZones, zoneOf, type Appointment } from '@pet-care/core';
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -25,14 +25,6 @@ function DateTile({ date, isPast }: { date: string; isPast: boolean }): ReactNod
   );
 }
 
-/** "14:30", with the time on this device where that differs from the household's, and the day if that does too. */
-export function timeInBothZones(instant: number, zone: string): string {
-  const [time, timeHere] = [timeAt(instant, zone), timeAt(instant, engine.timeZone())];
-  const dateHere = dateAt(instant, engine.timeZone());
-  if (dateHere !== dateAt(instant, zone)) return `${time} (${formatDate(dateHere, 'ddd')} ${timeHere} here)`;
-  return time === timeHere ? time : `${time} (${timeHere} here)`;
-}
-
 function AppointmentLine({ appointment, namesPet }: { appointment: Appointment; namesPet?: boolean }): ReactNode {
   const { id, title, clinic, petId, householdId } = appointment;
   const startsAt = Date.parse(appointment.startsAt);
@@ -45,10 +37,10 @@ function AppointmentLine({ appointment, namesPet }: { appointment: Appointment; 
     <ListRow
       title={title}
       leading={<DateTile date={date} isPast={isPast} />}
-      onPress={() => router.push(`/appointment/${id}`)}
+      onPress={() => router.navigate(`/appointment/${id}`)}
     >
       <Caption colour={isPast ? 'muted' : 'sky'}>
-        {`${capitalise(describeDay(date, today))} at ${timeInBothZones(startsAt, zone)}`}
+        {`${capitalise(describeDay(date, today))} at ${timeInBothZones(startsAt, zone, engine.timeZone())}`}
       </Caption>
       <Caption>{[namesPet && petName, clinic].filter(Boolean).join(' · ')}</Caption>
     </ListRow>

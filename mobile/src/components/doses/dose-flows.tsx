@@ -8,7 +8,6 @@ import {
   describeDay,
   doseHeading,
   findDose,
-  indexGivings,
   may,
   wordsFor,
   zoneOf,
@@ -31,7 +30,7 @@ const SNOOZE_MINUTES = [10, 30, 60];
 export const NOT_ADVICE = "This app can't tell you whether to give it. If in doubt, ask your vet.";
 
 export const cautionAt = ({ records }: View, dose: Dose, at: number): Caution | undefined =>
-  cautionFor(records, indexGivings(records), records.tasks[dose.taskId]!, dose, at);
+  cautionFor(records, records.tasks[dose.taskId]!, dose, at);
 
 export const warnedOf = (caution?: Caution): string[] | undefined =>
   caution?.givings.slice(0, 50).map(({ actionId }) => actionId);

@@ -10,6 +10,7 @@ import {
   isAsNeededDose,
   isSettled,
   timeAt,
+  timeHere,
   wordsFor,
   zoneOf,
   type Dose,
@@ -51,13 +52,13 @@ export function rowContent(
   const dueAt = Date.parse(dose.scheduledAt);
   const isOffer = isAsNeededDose(dose) && dose.actions.length === 0;
   const isWaiting = isToday && !isSettled(dose);
-  const [time, timeHere] = isOffer ? ['Any', 'Any'] : [timeAt(dueAt, zone), timeAt(dueAt, deviceZone)];
+  const time = isOffer ? 'Any' : timeAt(dueAt, zone);
   const today = dateAt(now, zone);
   const details = [
     pet.name,
     doseAmountInWords(records, dose),
     isToday && dose.date !== today && `due ${describeDay(dose.date, today)}`,
-    timeHere !== time && `${timeHere} here`,
+    !isOffer && timeHere(dueAt, zone, deviceZone),
   ];
   return {
     dose,
