@@ -17,7 +17,7 @@ const OUTAGES = [
     code: 'database_unavailable',
     message: "The server can't reach its database just now. Try again shortly.",
     causes:
-      /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY\w*|(08|53|57)\w{3}|25006|40001|40P01|55000)$|Connection terminated|not queryable|timeout exceeded when trying to connect/,
+      /^(ECONN\w+|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|SQLITE_BUSY\w*|(08|53|57)\w{3}|25006|25P03|40001|40P01|55000)$|Connection terminated|not queryable|timeout exceeded when trying to connect/,
   },
 ];
 

@@ -2,6 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as pause } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
+import { run, withConnection } from '../src/backup/connection';
 import { busyHousehold } from './busy-household';
 import { newDeployment, today } from './deployment';
 import { DATABASES, clientFor, setUpHousehold } from './harness';
@@ -82,6 +83,30 @@ describe.runIf(DATABASES.includes('PostgreSQL'))('two processes', { timeout: 90_
     }
     expect(allowed).toBeGreaterThanOrEqual(40);
     expect(allowed).toBeLessThanOrEqual(44);
+  });
+
+  test('one that freezes in the middle of a write holds its household for seconds, and then recovers', async () => {
+    const { deployment, servers, onBoth } = await twoProcesses();
+    const { ann, medication, stock } = await setUpHousehold(deployment);
+    const refill = (client) => client.request('POST', `/medications/${medication.id}/refill`, { doses: 1 });
+    const [first, second] = onBoth(ann);
+    const waitsForLock = "select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'";
+
+    // A lock of the test's own stops the first process's write after it has begun.
+    const { stalled } = await withConnection(deployment.settings, async ({ db }) => {
+      await run(db, 'begin');
+      await run(db, 'lock table stock_changes');
+      const stalled = refill(first);
+      await expect.poll(() => deployment.query(waitsForLock), { timeout: 10_000 }).toHaveLength(1);
+      void servers[0].end('SIGSTOP');
+      return { stalled };
+    });
+    expect((await refill(second)).status).toBe(200);
+
+    void servers[0].end('SIGCONT');
+    expect((await stalled).status).toBe(503);
+    expect((await refill(first)).status).toBe(200);
+    expect(await stock()).toBe(12);
   });
 
   test('killing one loses nothing, and the other takes over its retries', async () => {
