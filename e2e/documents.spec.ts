@@ -200,3 +200,19 @@ test('a document is added, opened and zoomed by keyboard alone', async ({ server
   await tabToAndPress(button(page, 'Zoom in'));
   await expect(text(page, '200%')).toBeVisible();
 });
+
+test('a file that was refused can be tried again from Today', async ({ server, signIn }) => {
+  const { ann } = await setUpHousehold(server);
+  const page = await signIn(ann);
+  await page.context().route('**/media?*', (route) => route.fulfill({ status: 413, body: 'Too large' }), { times: 1 });
+  await openDocuments(page);
+  await pick(page, 'Choose a file', 'Blood test.pdf', pdfFile());
+  await button(page, 'Save').click();
+  await expect(warning(page, 'Not saved')).toBeVisible();
+  await goBack(page);
+  await openTab(page, 'Today');
+  await expectAccessible(page);
+  await button(page, 'Try again').click();
+  await expect.poll(() => documentsOf(ann)).toMatchObject([{ title: 'Blood test' }]);
+  await expect(button(page, 'Discard')).toHaveCount(0);
+});

@@ -7,10 +7,14 @@ import type { HttpRequest } from './ports';
 const errorSchema = z.object({ code: z.string(), message: z.string() });
 
 export class Unreachable extends Error {
-  constructor() {
+  /** `status` is that of an answer that wasn't our server's, such as a proxy's. */
+  constructor(readonly status = 0) {
     super("The server can't be reached. Check your connection and try again.");
   }
 }
+
+const tooLargeForProxy = (): Refusal =>
+  new Refusal(413, 'too_large', "The server's proxy refuses a file of this size. Ask its operator to allow 6 MB.");
 
 const FINAL_STATUSES = [400, 403, 404, 409, 413, 415];
 
@@ -39,7 +43,8 @@ export function createBackend(device: Device): Backend {
     const reply = response?.status === 200 ? schema.safeParse(response.body) : undefined;
     if (reply?.success) return reply.data;
     const { data: error } = errorSchema.safeParse(response?.body);
-    throw response && error ? new Refusal(response.status, error.code, error.message) : new Unreachable();
+    if (response && error) throw new Refusal(response.status, error.code, error.message);
+    throw request.file && response?.status === 413 ? tooLargeForProxy() : new Unreachable(response?.status);
   };
 
   const call: Call = async (request, schema) => {

@@ -46,6 +46,7 @@ export interface Engine {
   /** Saves this device's own choices. */
   prefer(change: (before: Preferences) => Partial<Preferences>): Promise<void>;
   dismissNotice(id: string): Promise<void>;
+  retryRefused(id: string): Promise<void>;
   discardRefused(id: string): Promise<void>;
 }
 
@@ -179,6 +180,11 @@ export function createEngine(ports: Ports): Engine {
         store.setState({ dismissedNotices: [...store.getState().dismissedNotices, id] });
         await saveNotices(ports.storage, activeUser(device)!.id, store.getState());
       }),
+
+    async retryRefused(id) {
+      await queue.retryRefused(id);
+      void sendQueue();
+    },
 
     discardRefused: queue.discardRefused,
   };

@@ -1,7 +1,7 @@
 // The queue's slow lane. A write waits for the files that it names, and other writes pass it.
 // Nothing more is saved: what to upload follows from the saved writes, and a repeat under the same key is harmless.
 import { MINUTE, Refusal, isExpired, storedFileSchema, type Command, type User } from '@pet-care/core';
-import { isFinal, type Backend } from './backend';
+import { Unreachable, isFinal, type Backend } from './backend';
 import { activeUser, type Device } from './device';
 import { TRANSFER_TIMEOUT, fileName, keysInRecords, keysInWrite } from './files-held';
 import type { QueuedWrite } from './queued-write';
@@ -87,7 +87,7 @@ export function createUploads(
         await uploadFilesOf(user, write, sent);
         cleared.add(write);
       } catch (error) {
-        if (error instanceof Refusal && error.status >= 500) {
+        if ((error instanceof Refusal || error instanceof Unreachable) && error.status >= 500) {
           restingUntil.set(write, ports.now() + REST_AFTER_SERVER_FAULT);
         }
         if (!isFinal(error)) continue;

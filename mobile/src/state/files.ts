@@ -3,7 +3,7 @@ import { Refusal, fileNameFor, judgeFile, type PetDocument, type StoredFile } fr
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isFinal, type Backend } from './backend';
-import { activeUser, type Device, type DeviceState } from './device';
+import { activeUser, type Device, type DeviceState, type UserData } from './device';
 import { TRANSFER_TIMEOUT, fileName, holderOf, keysInRecords, keysInWrite, keysOfPet } from './files-held';
 import { loadUserData } from './saved-data';
 import { coalesced, oneAtATime } from './turns';
@@ -38,7 +38,12 @@ const namesFiles = (state: DeviceState, before: DeviceState): boolean =>
   state.phase !== before.phase ||
   state.user !== before.user ||
   (['pets', 'symptoms', 'documents'] as const).some((table) => state.records[table] !== before.records[table]) ||
-  (state.queue !== before.queue && before.queue.some((write) => keysInWrite(write).length > 0));
+  (['queue', 'refused'] as const).some(
+    (list) => state[list] !== before[list] && before[list].some((write) => keysInWrite(write).length > 0),
+  );
+
+/** A refused write keeps its files until it is discarded, since a camera's photo exists nowhere else. */
+const keysInWrites = ({ queue, refused }: UserData): string[] => [...queue, ...refused].flatMap(keysInWrite);
 
 export function createFiles(device: Device, backend: Backend): Files {
   const { ports } = device;
@@ -73,11 +78,10 @@ export function createFiles(device: Device, backend: Backend): Files {
   /** An earlier user of the device keeps only the files of their unsent writes. */
   async function neededBy(userId: string): Promise<string[]> {
     if (userId !== activeUser(device)?.id) {
-      const { queue } = await loadUserData(ports.storage, userId);
-      return queue.flatMap(keysInWrite).map((key) => fileName(userId, key));
+      return keysInWrites(await loadUserData(ports.storage, userId)).map((key) => fileName(userId, key));
     }
-    const { records, queue } = device.store.getState();
-    const named = [...keysInRecords(records), ...queue.flatMap(keysInWrite)].map((key) => fileName(userId, key));
+    const state = device.store.getState();
+    const named = [...keysInRecords(state.records), ...keysInWrites(state)].map((key) => fileName(userId, key));
     for (const name of named) drafts.delete(name);
     return [...named, ...drafts];
   }

@@ -12,11 +12,15 @@ import { describeWrite } from './write-label';
 
 const recordReply = z.object({ id: z.string() });
 
+const nextOrder = (queue: QueuedWrite[]): number => (queue.at(-1)?.order ?? 0) + 1;
+
 export interface Queue {
   /** Resolves once the write is saved on the device. Rejects with a Refusal if it breaks a rule. */
   submit(build: () => Command): Promise<void>;
   /** Sends what can go now. Uploads are started, and never waited for. */
   flush(): Promise<void>;
+  /** Queues a refused write again, with the later ones to the same record. */
+  retryRefused(id: string): Promise<void>;
   discardRefused(id: string): Promise<void>;
 }
 
@@ -36,7 +40,7 @@ export function createQueue(device: Device, backend: Backend): Queue {
         ...(describeWrite(records, part) ?? describeWrite(before, part))!,
         id: ports.newId(),
         idempotencyKey: ports.newId(),
-        order: (queue.at(-1)?.order ?? 0) + 1 + index,
+        order: nextOrder(queue) + index,
         madeAt: now,
         command: part,
       }));
@@ -150,6 +154,19 @@ export function createQueue(device: Device, backend: Backend): Queue {
     uploads.send().catch(() => store.setState({ hasStorageTrouble: true }));
   });
 
+  const retryRefused: Queue['retryRefused'] = (id) =>
+    device.inTurn(async () => {
+      const { user, queue, refused } = store.getState();
+      const first = refused.findIndex((write) => write.id === id);
+      const chosen = refused.filter(
+        ({ command }, index) => index >= first && command.id === refused[first]?.command.id,
+      );
+      const writes = chosen.map((write, index) => ({ ...write, refusal: undefined, order: nextOrder(queue) + index }));
+      for (const write of writes) await saveWrite(ports.storage, user!.id, write);
+      setQueue(user!, [...queue, ...writes]);
+      store.setState({ refused: refused.filter((write) => !chosen.includes(write)) });
+    });
+
   const discardRefused: Queue['discardRefused'] = (id) =>
     device.inTurn(async () => {
       const { user, refused } = store.getState();
@@ -161,5 +178,5 @@ export function createQueue(device: Device, backend: Backend): Queue {
       store.setState({ refused: refused.filter((write) => write.id !== id) });
     });
 
-  return { submit, flush, discardRefused };
+  return { submit, flush, retryRefused, discardRefused };
 }

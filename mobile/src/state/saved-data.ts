@@ -86,7 +86,7 @@ export async function loadUserData(storage: Storage, userId: string): Promise<Us
       Object.assign(data, kind === 'position' ? parse(positionSchema, text) : parse(noticesSchema, text));
     }
   }
-  data.queue.sort((a, b) => a.order - b.order);
+  for (const writes of [data.queue, data.refused]) writes.sort((a, b) => a.order - b.order);
   data.synced = withoutOrphans(withRecords(data.synced, lists as Partial<RecordLists>));
   // The server has the records, so a damaged copy is mended by syncing from the start.
   return isWhole ? data : { ...data, cursor: undefined };

@@ -5,6 +5,7 @@ import { useDevice } from '@/components/shell/use-device';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { engine } from '@/state/current-engine';
+import { keysInWrite } from '@/state/files-held';
 
 /** A held request answers at least every 25 s. */
 const STALE_AFTER = MINUTE;
@@ -32,15 +33,19 @@ export function SyncBanners({ deviceZone }: { deviceZone: string }): ReactNode {
           message="Free some storage, or it may be out of date when offline."
         />
       )}
-      {refused.map(({ id, label, madeAt, refusal }) => (
+      {refused.map((write) => (
         <Banner
-          key={id}
+          key={write.id}
           tone="danger"
           icon="triangleAlert"
-          title={`Not saved: ${label}`}
-          message={`You did this ${describeMoment(madeAt, deviceZone, now)}. ${refusal}`}
-          trailing={<Button label="Discard" look="plain" compact onPress={() => engine.discardRefused(id)} />}
-        />
+          title={`Not saved: ${write.label}`}
+          message={`You did this ${describeMoment(write.madeAt, deviceZone, now)}. ${write.refusal}`}
+        >
+          {keysInWrite(write).length > 0 && (
+            <Button label="Try again" look="plain" compact onPress={() => engine.retryRefused(write.id)} />
+          )}
+          <Button label="Discard" look="plain" compact onPress={() => engine.discardRefused(write.id)} />
+        </Banner>
       ))}
     </>
   );

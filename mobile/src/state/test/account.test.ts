@@ -47,3 +47,18 @@ test("deleting the account needs the server, then clears this device and the mem
   expect([b.alarms.size, b.state().records.households]).toEqual([0, {}]);
   expect([...b.saved.values()].join()).not.toMatch(/Biscuit|Tablet/);
 });
+
+test("another person's sign-in clears the first one's notifications, and sets their own alarms", async () => {
+  const { ben, a, b, dose } = await twoPeople();
+  await b.engine.doses.take(dose);
+  await b.sync();
+  await a.engine.close();
+  await a.engine.doses.take(dose);
+  await a.sync();
+  expect(a.onScreen.size).toBeGreaterThan(0);
+  const earlier = [...a.onScreen];
+
+  await a.signIn(ben);
+  expect(earlier.filter((message) => a.onScreen.has(message))).toEqual([]);
+  expect(a.alarms.size).toBeGreaterThan(0);
+});

@@ -133,9 +133,12 @@ test('an upload waits through an ended session and an expired trial', async () =
   expect(device.state().synced.documents[id].title).toBe('Blood');
 });
 
-test('a full server is left alone for five minutes, and then gets the file', async () => {
+test.each([
+  ['a full server', refusal(507)],
+  ['a proxy with no server behind it', { status: 502, body: '<h1>Bad Gateway</h1>' }],
+])('%s is left alone for five minutes, and then gets the file', async (_name, answer) => {
   const { device, media, attach, allSent } = await setUp();
-  media.answer = () => refusal(507);
+  media.answer = () => answer;
   await attach();
   await soon(() => expect(media.requests).toEqual(['POST']));
   media.answer = undefined;
@@ -161,7 +164,29 @@ test('a refused upload is listed with the edits that depend on it, and blocks no
     { label: 'Change “Renamed”' },
   ]);
   expect(await statusOf(`/documents/${other.id}`)).toBe(200);
+  expect(device.files.size).toBe(2);
+  await device.engine.discardRefused(device.state().refused[0].id);
   await soon(() => expect([...device.files.keys()]).toEqual([expect.stringContaining(other.key)]));
+});
+
+test('a file that a proxy refuses says why, and is sent with its edits when tried again', async () => {
+  const { server, ann, device, media, submit, attach, allSent } = await setUp();
+  device.isOffline = true;
+  const { id, key } = await attach(PNG);
+  await submit('editDocument', id, { title: 'Renamed' });
+  media.answer = () => ({ status: 413, body: '<h1>Request Entity Too Large</h1>' });
+  device.isOffline = false;
+  await allSent();
+  await device.restart();
+  const [first] = device.state().refused;
+  expect(first.refusal).toContain('proxy refuses a file of this size');
+
+  media.answer = undefined;
+  await device.engine.retryRefused(first.id);
+  await allSent();
+  await device.restart();
+  expect([device.state().refused, device.state().synced.documents[id].title]).toEqual([[], 'Renamed']);
+  expect((await download(server, ann, key)).bytes).toEqual(PNG);
 });
 
 test('a file that is too large, of the wrong kind or without room is refused at once, and nothing is kept', async () => {

@@ -1,4 +1,4 @@
-export function memoryAlarms({ alarms, messages }) {
+export function memoryAlarms({ alarms, messages, onScreen }) {
   return {
     budget: 60,
     inspect: async () => ({ permission: 'passed' }),
@@ -6,7 +6,13 @@ export function memoryAlarms({ alarms, messages }) {
     displayed: async () => [],
     schedule: async (alarm, signature) => void alarms.set(alarm.id, { ...alarm, signature }),
     remove: async (ids) => ids.forEach((id) => alarms.delete(id)),
-    clear: async () => alarms.clear(),
-    show: async (message) => void messages.push(message),
+    async clear() {
+      alarms.clear();
+      onScreen.clear();
+    },
+    async show(message) {
+      messages.push(message);
+      onScreen.add(message);
+    },
   };
 }

@@ -40,6 +40,7 @@ export async function openDevice(server, person, { live = false, http = createHt
     files: new Map(),
     alarms: new Map(),
     messages: [],
+    onScreen: new Set(),
     isOffline: false,
     repliesToLose: 0,
     clockError: 0,
