@@ -80,3 +80,14 @@ test('leaving warns of a dose that could not be sent', async ({ server, signIn }
   await button(sheet(page), 'Leave').click();
   await expect(text(page, 'Welcome, Ben')).toBeVisible();
 });
+
+test('a household opened with no connection shows its code once there is one', async ({ server, signIn }) => {
+  const { ann } = await setUpHousehold(server);
+  const page = await signIn(ann);
+  await page.evaluate('navigator.serviceWorker.ready');
+  await page.context().setOffline(true);
+  await openHousehold(page);
+  await expect(page.getByText("The server can't be reached.")).toBeVisible();
+  await page.context().setOffline(false);
+  await expect(page.getByTestId('invite-code')).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { isExpired, toIso, type Household, type Role } from '@pet-care/core';
+import { isExpired, toIso, type Household, type Invite, type Role } from '@pet-care/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useView } from '@/components/shell/use-device';
@@ -13,6 +13,8 @@ import { engine } from '@/state/current-engine';
 import { InviteCode } from './invite-code';
 import { ROLE_HINTS } from './role-words';
 
+const RETRY_DELAY = 3000;
+
 const ROLE_OPTIONS = [
   ['member', 'Member'],
   ['sitter', 'Sitter'],
@@ -25,7 +27,12 @@ export function InviteCard({ household, memberCount }: { household: Household; m
   const queries = useQueryClient();
   // Removing a member ends the code, so it is read again when the count changes.
   const queryKey = ['invite', household.id, memberCount];
-  const { data, isPending, error } = useQuery({ queryKey, queryFn: () => engine.online.currentInvite(household.id) });
+  const queryFn = (): Promise<Invite | null> => engine.online.currentInvite(household.id);
+  const { data, isPending, error } = useQuery({
+    queryKey,
+    queryFn,
+    refetchInterval: ({ state }) => !!state.error && RETRY_DELAY,
+  });
   const invite = data && data.inviteExpiresAt > toIso(now) && !isExpired(records, household.id) ? data : undefined;
   // Replacing a sitter's code must not quietly make a member's.
   const role = chosenRole ?? data?.role ?? 'member';
