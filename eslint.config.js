@@ -61,6 +61,15 @@ export default typescript.config(
   ]),
   layer(['mobile/app/**', 'mobile/index.ts'], 'Of the workspaces, the app imports only the core.', [otherWorkspaces]),
   {
+    files: ['mobile/{app,src}/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'router', property: 'push', message: 'A double tap would open the screen twice. Use navigate.' },
+      ],
+    },
+  },
+  {
     files: ['core/src/**'],
     ignores: TESTS,
     rules: {

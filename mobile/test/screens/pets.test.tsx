@@ -39,3 +39,16 @@ test("an appointment picked with the phone's own pickers sets its two alerts", a
 
   expect(phone.notifications.armedTimes()).toEqual(expect.arrayContaining([startsAt - 24 * HOUR, startsAt - 2 * HOUR]));
 });
+
+test('a double tap opens a screen once', async () => {
+  const { phone, pet } = await setUpHome();
+  const { screen, press } = await showScreens(phone, `/pet/${pet.id}`);
+  const edit = await screen.findByRole('button', { name: 'Edit pet' });
+  for (let tap = 0; tap < 2; tap++) {
+    require('expo-router/testing-library').fireEvent.press(edit);
+    await phone.settle();
+  }
+  expect(screen.getAllByLabelText('Name', { includeHiddenElements: true })).toHaveLength(1);
+  await press('Back');
+  expect(screen.getByRole('button', { name: 'Edit pet' })).toBeTruthy();
+});

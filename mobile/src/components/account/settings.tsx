@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { AccountRow } from './account-row';
 
 function Link({ icon, to, ...words }: { title: string; detail?: string; icon: IconName; to: string }): ReactNode {
-  return <ListRow {...words} leading={<Badge name={icon} />} onPress={() => router.push(to)} />;
+  return <ListRow {...words} leading={<Badge name={icon} />} onPress={() => router.navigate(to)} />;
 }
 
 export function Settings(): ReactNode {
@@ -30,7 +30,7 @@ export function Settings(): ReactNode {
           <ListRow
             title="Join or start another"
             leading={<Badge name="plus" tone="muted" />}
-            onPress={() => router.push('/onboarding')}
+            onPress={() => router.navigate('/onboarding')}
           />
         </ListCard>
       </Section>
@@ -43,7 +43,7 @@ export function Settings(): ReactNode {
       </Section>
       <Section title="Account">
         <ListCard>
-          <AccountRow onPress={() => router.push('/account')} />
+          <AccountRow onPress={() => router.navigate('/account')} />
           <Link title="Subscription" icon="creditCard" to="/subscription" />
         </ListCard>
       </Section>

@@ -76,7 +76,7 @@ export function DeviceAlarms(): ReactNode {
         </ListCard>
       ))}
       <Caption>Appointment alerts, and warnings such as a dose recorded twice, are never muted.</Caption>
-      <Button label="Reminder check-up" icon="shieldCheck" look="plain" onPress={() => router.push('/check-up')} />
+      <Button label="Reminder check-up" icon="shieldCheck" look="plain" onPress={() => router.navigate('/check-up')} />
     </>
   );
 }

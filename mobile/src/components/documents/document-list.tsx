@@ -38,7 +38,7 @@ function DocumentRow({ document }: { document: PetDocument }): ReactNode {
       detail={describeDocument(document, zone)}
       leading={<Badge name={CATEGORIES[category].icon} />}
       trailing={<Icon name={icon} colour={colour} />}
-      onPress={() => router.push(`/document/${id}`)}
+      onPress={() => router.navigate(`/document/${id}`)}
     >
       <Caption colour={isUnsent ? colour : 'muted'}>{words}</Caption>
     </ListRow>

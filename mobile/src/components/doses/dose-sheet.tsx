@@ -39,7 +39,7 @@ function DoseSheet({ opened, offersHistory }: { opened: Dose; offersHistory: boo
   );
   const openHistory = (): void => {
     closeSheet();
-    router.push(`/task/${task.id}`);
+    router.navigate(`/task/${task.id}`);
   };
 
   return (

@@ -70,7 +70,7 @@ export function Onboarding(): ReactNode {
         {way === 'join' && <ScanButton />}
       </Card>
       <Banner tone="sky" icon="info" message={DISCLAIMER} />
-      {isNew && <Button label="Account" look="link" onPress={() => router.push('/account')} />}
+      {isNew && <Button label="Account" look="link" onPress={() => router.navigate('/account')} />}
     </Screen>
   );
 }

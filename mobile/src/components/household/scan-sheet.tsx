@@ -18,7 +18,7 @@ function Scanner(): ReactNode {
     if (hasRead.current) return;
     hasRead.current = true;
     closeSheet();
-    router.push(`/join?code=${code}`);
+    router.navigate(`/join?code=${code}`);
   }
 
   return (

@@ -54,7 +54,7 @@ export function PetDetail({ pet, part }: { pet: Pet; part?: string }): ReactNode
   const actions = isOwner && (
     <>
       <Button label="Export PDF" icon="share" look="link" compact onPress={() => exportSummary(pet)} />
-      <IconButton icon="pencil" label="Edit pet" onPress={() => router.push(`/pet/${pet.id}/edit`)} />
+      <IconButton icon="pencil" label="Edit pet" onPress={() => router.navigate(`/pet/${pet.id}/edit`)} />
     </>
   );
   const header = (

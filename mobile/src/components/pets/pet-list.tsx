@@ -27,7 +27,7 @@ import { deletePetForGood, restorePet } from './remove-pet';
 export const ownedHouseholds = ({ records, userId }: View): Household[] =>
   Object.values(records.households).filter(({ id }) => may(records, id, userId, 'manage'));
 
-const addPet = (): void => router.push('/pet/new');
+const addPet = (): void => router.navigate('/pet/new');
 
 export function NoPets(): ReactNode {
   const canAdd = ownedHouseholds(useView()).length > 0;
@@ -81,7 +81,7 @@ export function PetList(): ReactNode {
               .filter(Boolean)
               .join(' · ')}
             leading={<PetBadge pet={pet} size={64} />}
-            onPress={() => router.push(`/pet/${pet.id}`)}
+            onPress={() => router.navigate(`/pet/${pet.id}`)}
           >
             <Caption>{hasSeveralHouseholds && records.households[pet.householdId]?.name}</Caption>
             <NextCare pet={pet} waiting={waiting} />

@@ -17,7 +17,7 @@ const SIGNS_OFFERED = 3;
 
 const go = (href: Href) => (): void => {
   closeSheet();
-  router.push(href);
+  router.navigate(href);
 };
 
 function ForPet({ pet }: { pet: Pet }): ReactNode {

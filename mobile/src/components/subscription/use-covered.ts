@@ -3,7 +3,8 @@ import { router } from 'expo-router';
 import { useCallback } from 'react';
 import { engine } from '@/state/current-engine';
 
-export const openSubscription = (householdId: string): void => router.push(`/subscription?householdId=${householdId}`);
+export const openSubscription = (householdId: string): void =>
+  router.navigate(`/subscription?householdId=${householdId}`);
 
 /** Gives the check to make before an upload or an invite. In an expired household it opens Subscription and says no. */
 export function useCovered(householdId: string): () => boolean {

@@ -33,7 +33,9 @@ export function useHealthPart(pet: Pet): PetPart<Symptom> {
   // The last entry of the chosen sign may have been deleted.
   const filter = counts.some(([type]) => type === chosen) ? chosen : ALL;
   const rows = useMemo(() => symptoms.filter(({ type }) => filter === ALL || type === filter), [symptoms, filter]);
-  const add = <Button label="Log a symptom" icon="plus" onPress={() => router.push(`/symptom/new?petId=${pet.id}`)} />;
+  const add = (
+    <Button label="Log a symptom" icon="plus" onPress={() => router.navigate(`/symptom/new?petId=${pet.id}`)} />
+  );
 
   if (symptoms.length === 0) {
     return {

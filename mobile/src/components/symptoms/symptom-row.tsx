@@ -24,7 +24,7 @@ export function SymptomRow({ pet, symptom, zone }: { pet: Pet; symptom: Symptom;
       <ListRow
         title={label}
         leading={<Badge name={severity ? 'activity' : 'leaf'} tone={tone} size={BADGE} />}
-        onPress={mayChange ? () => router.push(`/symptom/${symptom.id}`) : undefined}
+        onPress={mayChange ? () => router.navigate(`/symptom/${symptom.id}`) : undefined}
       >
         <Caption>
           {severity && (

@@ -32,7 +32,7 @@ export function ScheduleList({ pet }: { pet: Pet }): ReactNode {
           title={task.title}
           detail={rule}
           leading={<Badge name={TASK_TYPE_LOOKS[task.type].icon} tone={tone} />}
-          onPress={() => router.push(`/task/${task.id}`)}
+          onPress={() => router.navigate(`/task/${task.id}`)}
         >
           <Caption colour={tone}>{status}</Caption>
         </ListRow>
@@ -62,7 +62,7 @@ export function ScheduleList({ pet }: { pet: Pet }): ReactNode {
             icon="plus"
             look={current.length > 0 ? 'main' : 'plain'}
             grow
-            onPress={() => router.push(`/task/new?petId=${pet.id}`)}
+            onPress={() => router.navigate(`/task/new?petId=${pet.id}`)}
           />
           {current.length > 0 && (
             <Button label="Templates" icon="listChecks" look="soft" grow onPress={() => openRoutines(pet)} />

@@ -51,7 +51,7 @@ export function TaskControls({ task, isPaused }: { task: Task; isPaused: boolean
         look="soft"
         compact
         grow
-        onPress={() => router.push(`/task/${task.id}/edit`)}
+        onPress={() => router.navigate(`/task/${task.id}/edit`)}
       />
       {isPaused ? (
         <Button label="Resume" icon="play" look="plain" compact grow onPress={() => edit(task, { active: true })} />

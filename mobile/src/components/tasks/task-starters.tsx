@@ -5,10 +5,10 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 
-export const openRoutines = (pet: Pet): void => router.push(`/task/routine?petId=${pet.id}`);
+export const openRoutines = (pet: Pet): void => router.navigate(`/task/routine?petId=${pet.id}`);
 
 export const openTemplate = (pet: Pet, { title }: Routine): void =>
-  router.push({ pathname: '/task/new', params: { petId: pet.id, routine: title } });
+  router.navigate({ pathname: '/task/new', params: { petId: pet.id, routine: title } });
 
 export function TaskStarters({ pet }: { pet: Pet }): ReactNode {
   return (

@@ -46,7 +46,7 @@ function LowStock({ notices }: { notices: Notice[] }): ReactNode {
       tone="attention"
       icon="package"
       {...words}
-      trailing={<Button label="Stock" look="plain" compact onPress={() => router.push('/medicines')} />}
+      trailing={<Button label="Stock" look="plain" compact onPress={() => router.navigate('/medicines')} />}
     />
   );
 }

@@ -18,7 +18,11 @@ export function useWeightPart(pet: Pet): PetPart<Weight> {
   const [unit = usualUnit, setUnit] = useState<WeightUnit>();
   const [range, setRange] = useState<ChartRange>('All');
   const add = mayAdd && (
-    <Button label="Add weight" icon="plus" onPress={() => router.push(`/weight/new?petId=${pet.id}&unit=${unit}`)} />
+    <Button
+      label="Add weight"
+      icon="plus"
+      onPress={() => router.navigate(`/weight/new?petId=${pet.id}&unit=${unit}`)}
+    />
   );
 
   if (weights.length === 0) {

@@ -23,7 +23,7 @@ export function WeightRow({ weight, before, unit }: { weight: Weight; before?: W
     <ListRow
       title={describeWeight(weight.grams, unit)}
       detail={facts.filter(Boolean).join(' · ')}
-      onPress={mayChange ? () => router.push(`/weight/${weight.id}?unit=${unit}`) : undefined}
+      onPress={mayChange ? () => router.navigate(`/weight/${weight.id}?unit=${unit}`) : undefined}
     >
       <Caption colour="ink">{weight.note}</Caption>
     </ListRow>
