@@ -3,12 +3,13 @@ import { alarms, onAlarmEvent } from '@/lib/alarms';
 import { newId, timeZone } from '@/lib/device';
 import { files } from '@/lib/files';
 import { createHttp } from '@/lib/http';
-import { claimSavedData, followLifecycle, startScreens } from '@/lib/lifecycle';
+import { claimSavedData, followLifecycle } from '@/lib/lifecycle';
 import { onReconnect } from '@/lib/network';
 import { createBackendPush } from '@/lib/push';
 import { serverAddress } from '@/lib/server-address';
 // Loaded for its effect: on the web it takes a returning sign-in from the address before the router sees it.
 import '@/lib/sign-in';
+import { startScreens } from '@/lib/start-screens';
 import { storage } from '@/lib/storage';
 import { vault } from '@/lib/vault';
 import { installEngine } from '@/state/current-engine';
@@ -32,5 +33,4 @@ followLifecycle(engine);
 onReconnect(serverAddress, () => void engine.sync());
 
 const loaded = new Promise<void>((resolve) => engine.store.subscribe(({ phase }) => phase !== 'loading' && resolve()));
-// eslint-disable-next-line @typescript-eslint/no-require-imports -- an import would run before the lines above
-startScreens(() => require('expo-router/entry'), loaded);
+startScreens(loaded);

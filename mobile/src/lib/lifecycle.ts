@@ -26,11 +26,6 @@ export function followLifecycle({ open, close, sync }: LifecycleHandlers): void 
   if (AppState.currentState === 'active') void open();
 }
 
-/** A phone must be given its screens at once. */
-export function startScreens(start: () => void, _dataLoaded: Promise<void>): void {
-  start();
-}
-
 export async function claimSavedData(_onLost: () => void): Promise<void> {
   // A phone runs one copy of the app.
 }

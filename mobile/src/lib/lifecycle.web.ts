@@ -8,11 +8,6 @@ export const followLifecycle: typeof Phone.followLifecycle = ({ open, sync }) =>
   void open();
 };
 
-/** The first sync leaves first, and travels while the screens' code runs. */
-export const startScreens: typeof Phone.startScreens = (start, dataLoaded) => {
-  void dataLoaded.then(() => setTimeout(start));
-};
-
 /** The newest tab takes the saved data, and the one that had it stands down. */
 export const claimSavedData: typeof Phone.claimSavedData = (onLost) =>
   new Promise((resolve) => {
