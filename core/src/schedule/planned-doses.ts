@@ -7,6 +7,9 @@ import { nextDosingDay, phaseFrom } from './phases';
 
 export const MISSED_AFTER = 12 * HOUR;
 
+/** An everyday time that passes midnight by up to this much is still the same night's dose. */
+const SAME_NIGHT = 6 * HOUR;
+
 export interface PlannedDose {
   slotId: string;
   day: number;
@@ -17,6 +20,8 @@ export interface PlannedDose {
   untracked: boolean;
   /** It was due and could still be open when an edit, a pause or a deletion called it off. */
   withdrawn: boolean;
+  /** Its instant before an edit moved it across midnight, and so to the other end of its date. */
+  crossedFrom?: number;
 }
 
 const effectiveAt = remembered((revision: Revision): number => Date.parse(revision.effectiveAt));
@@ -54,16 +59,19 @@ function applyRevision(before: PlannedDose[], revision: Revision, day: number): 
   const revised = calledFor.flatMap((dose) => {
     const old = before.find(({ slotId }) => slotId === dose.slotId);
     if (old && fixed.includes(old)) return [];
-    if (dose.at > cutoff) return [dose];
-    if (!old) return [];
+    if (!old) return dose.at > cutoff ? [dose] : [];
+    if (old.untracked) return [{ ...dose, untracked: dose.at <= cutoff }];
     // An open dose is not moved into the past, where it would never ring.
-    return [old.untracked ? { ...dose, untracked: true } : { ...dose, at: old.at }];
+    const at = dose.at > cutoff ? dose.at : old.at;
+    const hasCrossed = Math.abs(at - old.at) >= DAY - SAME_NIGHT && phaseFrom(revision.schedule, day)?.daysApart === 1;
+    return [{ ...dose, at, crossedFrom: hasCrossed ? old.at : old.crossedFrom }];
   });
   return [...fixed, ...revised];
 }
 
-function workOutDay(task: Task, day: number): PlannedDose[] {
-  const base = baseRevisionIndex(task, day);
+function revisedDoses(task: Task, day: number): PlannedDose[] {
+  // From a day further back, because a time moved across midnight needs its old instant on the day after the edit.
+  const base = baseRevisionIndex(task, day - 1);
   const createdAt = effectiveAt(task.revisions[0]!);
   let doses = dosesOfRevision(task.revisions[base]!, day);
   for (const dose of doses) dose.untracked = dose.at < createdAt;
@@ -72,8 +80,28 @@ function workOutDay(task: Task, day: number): PlannedDose[] {
     if (effectiveAt(revision) > (day + 2) * DAY) break;
     doses = applyRevision(doses, revision, day);
   }
-  return doses.sort((a, b) => a.at - b.at);
+  return doses;
 }
+
+/** Read by date alone, a time moved across midnight would give one night two doses, or none. */
+function oneDoseANight(task: Task, dose: PlannedDose): PlannedDose[] {
+  const { crossedFrom, slotId, day, at } = dose;
+  if (!crossedFrom) return [dose];
+  const previous = revisedDoses(task, day - 1).find((other) => other.slotId === slotId);
+  if (!previous || previous.untracked || previous.withdrawn) return [dose];
+  if (at - previous.at <= SAME_NIGHT) return [];
+  if (at - previous.at < 2 * DAY - SAME_NIGHT) return [dose];
+  // The earlier one keeps the id, since it may have been given already.
+  return [
+    { ...dose, at: crossedFrom },
+    { ...dose, slotId: `${slotId}-night` },
+  ];
+}
+
+const workOutDay = (task: Task, day: number): PlannedDose[] =>
+  revisedDoses(task, day)
+    .flatMap((dose) => oneDoseANight(task, dose))
+    .sort((a, b) => a.at - b.at);
 
 const REMEMBERED_DAYS = 32;
 const daysOf = remembered((_task: Task) => new Map<number, readonly PlannedDose[]>());
