@@ -24,7 +24,11 @@ function visibleDose(device, choice) {
 
 async function tap(run, device, choice, kind, act) {
   const dose = visibleDose(device, choice);
-  if (dose) run.taps.push({ ...(await act(dose)), kind, device, tappedAt: device.now() });
+  if (!dose) return;
+  // On a slow clock, a tap is dated no earlier than a count that the device has seen.
+  const countedAt = Date.parse(device.state().records.medications[dose.medicationId]?.countedAt) || 0;
+  const tappedAt = Math.max(device.now(), countedAt);
+  run.taps.push({ ...(await act(dose)), kind, device, tappedAt });
 }
 
 const take = (run, device, choice) => tap(run, device, choice, 'taken', (dose) => device.engine.doses.take(dose));
