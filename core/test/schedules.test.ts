@@ -185,11 +185,12 @@ describe('edits', () => {
   });
 
   test.each([
-    [['23:30'], ['07:30'], 8],
-    [['08:00'], ['22:00'], 38],
-  ])('moving %j as far as %j is noticed for its gap of %d h', (times, moved, hours) => {
+    [['23:30'], ['07:30'], 8, {}],
+    [['08:00'], ['22:00'], 38, {}],
+    [['23:30'], ['00:30'], 1, { repeat: 'weekly', weekdays: [2, 3] }],
+  ])('moving %j to %j is noticed for its gap of %d h', (times, moved, hours, fields) => {
     const home = createHome();
-    const task = home.addTask({ times });
+    const task = home.addTask({ times, ...fields });
     home.goTo('2027-01-05T13:00Z');
     const { records } = home;
     home.run('editTask', task, { times: moved });

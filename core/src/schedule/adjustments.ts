@@ -79,7 +79,7 @@ export function unusualGapAfterEdit(records: Records, task: Task, edited: Task, 
   if (isSooner && nextAt - previousAt < usualSpacing) return { nextAt, spacing: nextAt - previousAt, usualSpacing };
   if (String(edited.times) === String(task.times)) return undefined;
 
-  // A time moved far, or across midnight on some days of the week, can leave one gap that neither the old times nor the new ones have.
+  // A time moved to the far end of its day can leave one gap that neither the old times nor the new ones have.
   const steady = [...plannedDosesFrom(edited, today + 1, today + 2 * reach)].map(({ at }) => at);
   const normalGaps = [...usualGaps, ...gapsBetween(steady)];
   const changeover = [...plannedDosesFrom(edited, today, today + 1)].map(({ at }) => at).filter((at) => at > now);
