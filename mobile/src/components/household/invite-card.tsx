@@ -9,6 +9,7 @@ import { Choice } from '@/components/ui/chips';
 import { Skeleton } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/field';
 import { Caption, ErrorText } from '@/components/ui/text';
+import { isFinal } from '@/state/backend';
 import { engine } from '@/state/current-engine';
 import { InviteCode } from './invite-code';
 import { ROLE_HINTS } from './role-words';
@@ -31,7 +32,7 @@ export function InviteCard({ household, memberCount }: { household: Household; m
   const { data, isPending, error } = useQuery({
     queryKey,
     queryFn,
-    refetchInterval: ({ state }) => !!state.error && RETRY_DELAY,
+    refetchInterval: ({ state }) => !!state.error && !isFinal(state.error) && RETRY_DELAY,
   });
   const invite = data && data.inviteExpiresAt > toIso(now) && !isExpired(records, household.id) ? data : undefined;
   // Replacing a sitter's code must not quietly make a member's.
