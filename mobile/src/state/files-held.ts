@@ -14,6 +14,8 @@ export const keysInRecords = ({ pets, symptoms, documents }: Records): string[] 
 
 export const keysInWrite = ({ command }: QueuedWrite): string[] => mediaKeysOf(command.body);
 
+export const hasFiles = (write: QueuedWrite): boolean => keysInWrite(write).length > 0;
+
 /** The pet's photo, then its documents and its symptoms' photos, newest first. */
 export function keysOfPet({ pets, documents, symptoms }: Records, petId: string): string[] {
   const newestFirst = <Row extends { petId: string }>(

@@ -3,7 +3,7 @@
 import { MINUTE, Refusal, isExpired, storedFileSchema, type Command, type User } from '@pet-care/core';
 import { Unreachable, isFinal, type Backend } from './backend';
 import { activeUser, type Device } from './device';
-import { TRANSFER_TIMEOUT, fileName, keysInRecords, keysInWrite } from './files-held';
+import { TRANSFER_TIMEOUT, fileName, hasFiles, keysInRecords, keysInWrite } from './files-held';
 import type { QueuedWrite } from './queued-write';
 import { coalesced } from './turns';
 
@@ -35,8 +35,7 @@ export function createUploads(
   const cleared = new WeakSet<QueuedWrite>();
   const restingUntil = new WeakMap<QueuedWrite, number>();
 
-  const needsUpload = (write: QueuedWrite): boolean =>
-    !write.accepted && !cleared.has(write) && keysInWrite(write).length > 0;
+  const needsUpload = (write: QueuedWrite): boolean => !write.accepted && !cleared.has(write) && hasFiles(write);
 
   function nextReadyWrite(householdId: string): QueuedWrite | undefined {
     const heldIds = new Set<string>();

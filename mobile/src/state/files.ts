@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isFinal, type Backend } from './backend';
 import { activeUser, type Device, type DeviceState, type UserData } from './device';
-import { TRANSFER_TIMEOUT, fileName, holderOf, keysInRecords, keysInWrite, keysOfPet } from './files-held';
+import { TRANSFER_TIMEOUT, fileName, hasFiles, holderOf, keysInRecords, keysInWrite, keysOfPet } from './files-held';
 import { loadUserData } from './saved-data';
 import { coalesced, oneAtATime } from './turns';
 
@@ -38,9 +38,7 @@ const namesFiles = (state: DeviceState, before: DeviceState): boolean =>
   state.phase !== before.phase ||
   state.user !== before.user ||
   (['pets', 'symptoms', 'documents'] as const).some((table) => state.records[table] !== before.records[table]) ||
-  (['queue', 'refused'] as const).some(
-    (list) => state[list] !== before[list] && before[list].some((write) => keysInWrite(write).length > 0),
-  );
+  (['queue', 'refused'] as const).some((list) => state[list] !== before[list] && before[list].some(hasFiles));
 
 /** A refused write keeps its files until it is discarded, since a camera's photo exists nowhere else. */
 const keysInWrites = ({ queue, refused }: UserData): string[] => [...queue, ...refused].flatMap(keysInWrite);

@@ -2,7 +2,7 @@
 import { COMMANDS, Refusal, doseHeading, parseInput, type Command, type User } from '@pet-care/core';
 import { z } from 'zod';
 import { isFinal, type Backend } from './backend';
-import { activeUser, tell, type Device } from './device';
+import { activeUser, tell, type Device, type UserData } from './device';
 import type { QueuedWrite } from './queued-write';
 import { withCommand, withQueue } from './overlay';
 import { forgetWrites, saveWrite } from './saved-data';
@@ -12,7 +12,9 @@ import { describeWrite } from './write-label';
 
 const recordReply = z.object({ id: z.string() });
 
-const nextOrder = (queue: QueuedWrite[]): number => (queue.at(-1)?.order ?? 0) + 1;
+/** Refused writes count too, since they are read back in this order. */
+const nextOrder = ({ queue, refused }: UserData): number =>
+  Math.max(queue.at(-1)?.order ?? 0, ...refused.map(({ order }) => order)) + 1;
 
 export interface Queue {
   /** Resolves once the write is saved on the device. Rejects with a Refusal if it breaks a rule. */
@@ -33,14 +35,14 @@ export function createQueue(device: Device, backend: Backend): Queue {
       if (!user) throw new Refusal(401, 'signed_out', 'Sign in to continue.');
       const built = build();
       const command = { ...built, body: parseInput(COMMANDS[built.name].input, built.body) } as Command;
-      const { records: before, queue } = store.getState();
+      const { records: before } = store.getState();
       const now = ports.now();
       const records = withCommand(before, user, command, now);
       const writes = withPhotoApart(command).map((part, index): QueuedWrite => ({
         ...(describeWrite(records, part) ?? describeWrite(before, part))!,
         id: ports.newId(),
         idempotencyKey: ports.newId(),
-        order: nextOrder(queue) + index,
+        order: nextOrder(store.getState()) + index,
         madeAt: now,
         command: part,
       }));
@@ -161,7 +163,11 @@ export function createQueue(device: Device, backend: Backend): Queue {
       const chosen = refused.filter(
         ({ command }, index) => index >= first && command.id === refused[first]?.command.id,
       );
-      const writes = chosen.map((write, index) => ({ ...write, refusal: undefined, order: nextOrder(queue) + index }));
+      const writes = chosen.map((write, index) => ({
+        ...write,
+        refusal: undefined,
+        order: nextOrder(store.getState()) + index,
+      }));
       for (const write of writes) await saveWrite(ports.storage, user!.id, write);
       setQueue(user!, [...queue, ...writes]);
       store.setState({ refused: refused.filter((write) => !chosen.includes(write)) });

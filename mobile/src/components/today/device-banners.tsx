@@ -5,7 +5,7 @@ import { useDevice } from '@/components/shell/use-device';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { engine } from '@/state/current-engine';
-import { keysInWrite } from '@/state/files-held';
+import { hasFiles } from '@/state/files-held';
 
 /** A held request answers at least every 25 s. */
 const STALE_AFTER = MINUTE;
@@ -41,7 +41,7 @@ export function SyncBanners({ deviceZone }: { deviceZone: string }): ReactNode {
           title={`Not saved: ${write.label}`}
           message={`You did this ${describeMoment(write.madeAt, deviceZone, now)}. ${write.refusal}`}
         >
-          {keysInWrite(write).length > 0 && (
+          {hasFiles(write) && (
             <Button label="Try again" look="plain" compact onPress={() => engine.retryRefused(write.id)} />
           )}
           <Button label="Discard" look="plain" compact onPress={() => engine.discardRefused(write.id)} />

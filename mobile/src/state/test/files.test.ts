@@ -169,6 +169,20 @@ test('a refused upload is listed with the edits that depend on it, and blocks no
   await soon(() => expect([...device.files.keys()]).toEqual([expect.stringContaining(other.key)]));
 });
 
+test('writes refused at different times keep their order after a restart', async () => {
+  const { pet, device, media, submit, attach, allSent } = await setUp();
+  media.answer = () => refusal(409);
+  device.isOffline = true;
+  await submit('editPet', pet.id, { name: 'Crumb' });
+  const first = await attach();
+  device.isOffline = false;
+  await allSent();
+  const second = await attach(PNG);
+  await allSent();
+  await device.restart();
+  expect(device.state().refused.map(({ command }) => command.id)).toEqual([first.id, second.id]);
+});
+
 test('a file that a proxy refuses says why, and is sent with its edits when tried again', async () => {
   const { server, ann, device, media, submit, attach, allSent } = await setUp();
   device.isOffline = true;
